@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// SQLite's web build, and the plate detector.
+config.resolver.assetExts.push('wasm', 'onnx');
+
+module.exports = config;
