@@ -1,0 +1,66 @@
+import { tz } from '@date-fns/tz';
+import { addDays, addWeeks, format, parse } from 'date-fns';
+import { z } from 'zod';
+
+const MINUTE_MS = 60_000;
+const WEEK_PATTERN = "RRRR-'W'II";
+const DATE_PATTERN = 'yyyy-MM-dd';
+const inUtc = { in: tz('UTC') };
+
+/** An ISO week with its week-year, such as `2027-W01`. Sorts by time as text. */
+export type WeekId = string;
+/** A calendar date on the driver's own clock, such as `2027-01-06`. Sorts by time as text. */
+export type LocalDate = string;
+
+export const weekIdSchema = z
+  .string()
+  .regex(/^\d{4}-W(0[1-9]|[1-4]\d|5[0-3])$/, 'Expected an ISO week such as 2027-W01');
+export const localDateSchema = z.iso.date();
+/** Minutes east of UTC. */
+export const utcOffsetSchema = z
+  .int()
+  .min(-12 * 60)
+  .max(14 * 60);
+
+export function localDateAt(epochMs: number, utcOffsetMin: number): LocalDate {
+  return new Date(epochMs + utcOffsetMin * MINUTE_MS).toISOString().slice(0, DATE_PATTERN.length);
+}
+
+export function shiftDate(date: LocalDate, days: number): LocalDate {
+  return localDateAt(addDays(Date.parse(date), days, inUtc).getTime(), 0);
+}
+
+export function weekOfDate(date: LocalDate): WeekId {
+  return format(Date.parse(date), WEEK_PATTERN, inUtc);
+}
+
+export function weekAt(epochMs: number, utcOffsetMin: number): WeekId {
+  return weekOfDate(localDateAt(epochMs, utcOffsetMin));
+}
+
+export function mondayOf(weekId: WeekId): LocalDate {
+  return format(parse(weekId, WEEK_PATTERN, 0, inUtc), DATE_PATTERN, inUtc);
+}
+
+export function shiftWeek(weekId: WeekId, weeks: number): WeekId {
+  return format(addWeeks(Date.parse(mondayOf(weekId)), weeks, inUtc), WEEK_PATTERN, inUtc);
+}
+
+/** The instant of the Monday 00:00 that ends the week, on a clock with this offset. */
+export function weekClosesAt(weekId: WeekId, utcOffsetMin: number): number {
+  return Date.parse(shiftDate(mondayOf(weekId), 7)) - utcOffsetMin * MINUTE_MS;
+}
+
+/** ISO 8601 with the phone's offset, which gives the server a local date but no zone or place. */
+export function stampWithOffset(epochMs: number, utcOffsetMin: number): string {
+  const wallClock = new Date(epochMs + utcOffsetMin * MINUTE_MS).toISOString().slice(0, -1);
+  const offset = new Date(Math.abs(utcOffsetMin) * MINUTE_MS).toISOString().slice(11, 16);
+  return `${wallClock}${utcOffsetMin < 0 ? '-' : '+'}${offset}`;
+}
+
+export function offsetOfStamp(stamp: string): number {
+  const [, sign, hours, minutes] = /([+-])(\d\d):(\d\d)$/.exec(stamp) ?? [];
+  if (!sign) return 0;
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  return sign === '-' && magnitude > 0 ? -magnitude : magnitude;
+}
