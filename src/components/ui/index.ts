@@ -1,0 +1,16 @@
+export { Banner, type BannerProps } from './Banner';
+export { Button, IconButton, type ButtonProps } from './Button';
+export { Card, RowGroup } from './Card';
+export { Chip } from './Chip';
+export { Field } from './Field';
+export { Figure, Wrap } from './Figure';
+export { Icon, IconTile, type IconName } from './Icon';
+export { Row, SwitchRow } from './Row';
+export { Screen } from './Screen';
+export { Segments, type Segment } from './Segments';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { Loading, Placard, Unread } from './States';
+export { Tap } from './Tap';
+export { showToast } from './toast';
+export { ToastHost } from './ToastHost';
+export { Label, Txt } from './Txt';

@@ -1,0 +1,45 @@
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { dictionaries, type Dictionary, type Language } from '@/i18n';
+import { createFormats, type Formats } from '@/i18n/formats';
+import type { Settings } from '@/services/settings/settings';
+import { palettes, type Palette } from '@/theme';
+
+interface Appearance {
+  scheme: 'dark' | 'light';
+  palette: Palette;
+  language: Language;
+  words: Dictionary;
+  formats: Formats;
+}
+
+interface Props {
+  theme: Settings['theme'];
+  language: Language;
+  units: Formats['units'];
+  children: ReactNode;
+}
+
+const AppearanceContext = createContext<Appearance | null>(null);
+
+export function AppearanceProvider({ theme, language, units, children }: Props) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const appearance = useMemo(
+    () => ({
+      scheme,
+      palette: palettes[scheme],
+      language,
+      words: dictionaries[language],
+      formats: createFormats(language, units),
+    }),
+    [scheme, language, units],
+  );
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}
+
+export function useAppearance(): Appearance {
+  const appearance = use(AppearanceContext);
+  if (!appearance) throw new Error('useAppearance needs an AppearanceProvider above it');
+  return appearance;
+}

@@ -1,0 +1,36 @@
+import type { Dictionary } from '../en';
+
+export const common: Dictionary['common'] = {
+  appName: 'Driving Tracker',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  continue: '続ける',
+  delete: '削除',
+  done: '完了',
+  loading: '読み込み中',
+  retry: '再試行',
+  share: '共有',
+  premium: 'プレミアム',
+  distance: '距離',
+  duration: '時間',
+  driveScore: 'ドライブスコア',
+  streak: '連続記録',
+  saveFailed: '保存できませんでした。空き容量を増やして、もう一度お試しください。',
+  readFailed: { title: '開けませんでした', help: '端末のストレージが応答しません。データは失われていません。' },
+  days: (count) => `${count}日`,
+  hours: (count) => `${count}時間`,
+  minutes: (count) => `${count}分`,
+  seconds: (count) => `${count}秒`,
+  tabs: { home: 'ホーム', drives: 'ドライブ', league: 'リーグ', friends: 'フレンド', settings: '設定' },
+  notFound: {
+    title: 'ページが見つかりません',
+    help: 'リンクが古いか、間違っている可能性があります。',
+    action: 'ホームへ',
+  },
+  otherTab: { title: '別のタブで開いています', help: '同時に開けるタブは1つだけです。もう一方を閉じてください。' },
+  startFailed: {
+    title: 'アプリを起動できませんでした',
+    help: 'ドライブの記録は端末に残っています。もう一度お試しください。',
+  },
+};
