@@ -1,19 +1,28 @@
-import { fileURLToPath } from 'node:url';
+import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { reactNativeWeb } from './src/testing/reactNativeWeb.mts';
 
-const alias = { '@': fileURLToPath(new URL('./src', import.meta.url)) };
+const { inlined, ...forComponents } = reactNativeWeb;
 
 export default defineConfig({
   test: {
     projects: [
       {
-        resolve: { alias },
+        resolve: { alias: { '@': new URL('./src', import.meta.url).pathname } },
+        test: { name: 'logic', include: ['{src,contract,scripts,plugins,modules}/**/*.test.ts'], testTimeout: 60_000 },
+      },
+      {
+        ...forComponents,
         test: {
-          name: 'logic',
-          include: ['{src,contract,scripts,plugins,modules}/**/*.test.ts'],
+          name: 'components',
+          include: ['src/**/*.test.tsx'],
+          environment: 'jsdom',
+          setupFiles: ['src/testing/setUpDom.ts'],
+          server: { deps: { inline: inlined } },
           testTimeout: 60_000,
         },
       },
+      ...['server/vitest.config.ts', 'admin/vite.config.ts'].filter(existsSync),
     ],
   },
 });

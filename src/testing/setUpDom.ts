@@ -1,0 +1,25 @@
+import '@testing-library/jest-dom/vitest';
+import '../../node_modules/expo-modules-core/src/polyfill/index.web';
+import { cleanup } from '@testing-library/react';
+import { afterEach, vi } from 'vitest';
+
+const ignore = () => {};
+
+window.matchMedia = () => ({
+  matches: false,
+  addListener: ignore,
+  removeListener: ignore,
+  addEventListener: ignore,
+  removeEventListener: ignore,
+});
+
+window.ResizeObserver = class {
+  observe = ignore;
+  unobserve = ignore;
+  disconnect = ignore;
+};
+
+afterEach(() => {
+  cleanup();
+  vi.clearAllMocks();
+});

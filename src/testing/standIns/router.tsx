@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { vi } from 'vitest';
+
+export const router = {
+  push: vi.fn(),
+  navigate: vi.fn(),
+  replace: vi.fn(),
+  dismissTo: vi.fn(),
+  back: vi.fn(),
+  canGoBack: () => true,
+};
+
+export const route = { pathname: '/', params: {} };
+
+export const useRouter = () => router;
+export const usePathname = () => route.pathname;
+export const useLocalSearchParams = () => route.params;
+export const useIsFocused = () => true;
+export const useFocusEffect = (effect) => useEffect(effect, [effect]);
+
+export function Redirect({ href }) {
+  useEffect(() => void router.replace(href), [href]);
+  return null;
+}
