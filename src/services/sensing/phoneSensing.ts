@@ -1,0 +1,62 @@
+import type { LocationObject } from 'expo-location';
+import { createSerial } from '@/utils/serial';
+import type { NativeSide } from '../../../modules/drive-sensing/types';
+import { createEventFeed } from './eventFeed';
+import { isTakingFixes, mayTakeFixes, startFixes, stopFixes } from './fixTask';
+import { readFix } from './readings';
+import type { Sensing, SensingRequest, SensingResult } from './types';
+
+export interface PhoneSensing extends Sensing {
+  /** Hands the journal and these fixes to the recorder. Resolves when it has dealt with them. */
+  wake: (locations?: LocationObject[]) => Promise<void>;
+}
+
+export function createPhoneSensing(native: NativeSide): PhoneSensing {
+  const { module } = native;
+  const feed = createEventFeed(module);
+  const inTurn = createSerial();
+
+  const setLevel = ({ level, parkedAt, trip }: SensingRequest) =>
+    module.setLevel(level, parkedAt && [parkedAt.lat, parkedAt.lon], trip?.startedAt ?? null);
+
+  async function beginRecording(request: SensingRequest): Promise<SensingResult> {
+    if (!(await mayTakeFixes())) return 'notPermitted';
+    // A task that outlived its process is registered but may be sending nothing, so it is started afresh.
+    const isRenewal = (await module.currentLevel()) === 'recording' && (await isTakingFixes());
+    if (!(await setLevel(request))) return 'needsForeground';
+    return isRenewal ? 'applied' : startFixes(native);
+  }
+
+  async function apply(request: SensingRequest): Promise<SensingResult> {
+    if (request.level !== 'recording') {
+      // In this order, because ending the task on iOS also ends the significant-change wakes that idle needs.
+      await stopFixes();
+      return (await setLevel(request)) ? 'applied' : 'needsForeground';
+    }
+    const result = await beginRecording(request);
+    if (result === 'applied') return result;
+    await stopFixes();
+    await module.endLevel();
+    return result;
+  }
+
+  async function stopFixesWithoutTrip() {
+    if ((await module.currentLevel()) !== 'recording') await stopFixes();
+  }
+
+  return {
+    request: (request) => inTurn(() => apply(request)),
+    sampleCoarsePosition: () => module.sampleCoarsePosition(),
+    listen: feed.listen,
+    async wake(locations = []) {
+      await feed.deliver(locations.map((location) => readFix(location, native.platform)));
+      await inTurn(stopFixesWithoutTrip);
+    },
+    erase: () =>
+      inTurn(async () => {
+        await stopFixes();
+        feed.forgetFixes();
+        await module.erase();
+      }),
+  };
+}
