@@ -1,1 +1,30 @@
-export const premium = {};
+export const premium = {
+  see: 'See Premium',
+  olderDrives: {
+    title: 'Older drives need Premium',
+    help: 'The free tier shows the last 7 days. Earlier drives are still on this phone.',
+  },
+  lockedStats: { title: 'Stats need Premium', help: 'See your distance, score and habits by week and by month.' },
+  headline: 'More from every drive',
+  alwaysFree: 'Automatic recording, leagues, friends and the weekly recap stay free.',
+  features: {
+    history: { title: 'Full drive history', help: 'Every drive, beyond the last 7 days' },
+    stats: { title: 'Advanced stats', help: 'Distance, score, events and time of day' },
+    themes: { title: 'Share card themes', help: 'Three more looks for your stories' },
+    maps: { title: 'More map styles', help: 'Muted, satellite and hybrid' },
+    freeze: { title: 'Weekly streak freeze', help: 'Miss one day a week and keep your streak' },
+  },
+  noCharge: 'This is a test purchase. No money is taken, and it does not renew.',
+  buy: { yearly: (price: string) => `Buy a year for ${price}`, monthly: (price: string) => `Buy a month for ${price}` },
+  restore: 'Restore purchases',
+  active: 'Premium is active',
+  free: 'Free tier',
+  cancel: 'End Premium',
+  cancelHelp: 'Drives older than 7 days are hidden but kept, and the map goes back to Standard.',
+  ended: 'Premium has ended. Your drives are kept.',
+  restored: 'Premium is restored',
+  nothingToRestore: 'There is no purchase to restore',
+  unreachable: 'The store could not be reached, so your plan is unchanged. Check your connection.',
+  refused: 'That did not go through, so your plan is unchanged. Try again.',
+  noOffers: 'The prices could not be loaded',
+};
