@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { showToast } from '@/components/ui';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { Remedy } from '@/recording/readiness/types';
+import type { PermissionKind } from '@/types/permissions';
+import { useSettings } from '../useSettings';
+
+/** Carries out a fault's remedy. A prompt is explained first, and raised by `ask`. */
+export function useRemedy() {
+  const { readiness, device } = useServices();
+  const { words } = useAppearance();
+  const { changeSettings } = useSettings();
+  const [explaining, setExplaining] = useState<PermissionKind | null>(null);
+  const onError = () => showToast(words.recording.remedyFailed, 'bad');
+  const dismiss = () => setExplaining(null);
+  const asking = useMutation({
+    mutationFn: (kind: PermissionKind) => readiness.ask(kind),
+    onError,
+    onSettled: dismiss,
+  });
+
+  function apply(remedy: Remedy) {
+    if (remedy.type === 'prompt') return setExplaining(remedy.kind);
+    if (remedy.type === 'switchToManual') return changeSettings({ mode: 'manual' });
+    device.permissions.openSettings(remedy.page).catch(onError);
+  }
+
+  return { apply, explaining, dismiss, ask: asking.mutate, isAsking: asking.isPending };
+}
+
+export type RemedyControl = ReturnType<typeof useRemedy>;
