@@ -1,1 +1,25 @@
-export const photo = {};
+export const photo = {
+  title: 'Car photo',
+  add: 'Add a photo',
+  replace: 'Replace the photo',
+  remove: 'Remove the photo',
+  whoSees: 'Your league and your friends see this beside your handle.',
+  intro: { title: 'Show off your car', help: 'Plates are blurred on this phone, before the photo leaves it.' },
+  camera: 'Take a photo',
+  library: 'Choose a photo',
+  searching: 'Looking for plates',
+  tapToBlur: 'Tap the photo to blur anything else',
+  confirmBlurred: 'No plate can be read',
+  confirmNone: 'No plate visible',
+  noneFound: 'No plate was found. Check the photo yourself.',
+  someFound: 'Check that every plate is covered.',
+  upload: 'Use this photo',
+  uploaded: 'Your car photo is saved',
+  uploadFailed: 'The photo was not uploaded',
+  faults: {
+    cameraDenied: 'The camera is not allowed. Allow it in Settings, or choose a photo.',
+    tooLarge: 'That photo is over 10 MB. Choose a smaller one.',
+    notAnImage: 'That file is not an image that can be read. Choose a JPEG or PNG.',
+    blurFailed: 'The blur did not run, so nothing was uploaded. Try again.',
+  },
+};

@@ -1,0 +1,9 @@
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.onnx' {
+  const asset: number;
+  export default asset;
+}
