@@ -55,3 +55,5 @@ export interface DriveEvent extends Position {
 }
 
 export type DiscardReason = 'tooShort' | 'poorSignal' | 'approximateLocation';
+
+export type RefusalReason = 'notPermitted' | 'needsForeground';

@@ -6,3 +6,11 @@ export interface SqlConnection {
   run: (sql: string, params: SqlValue[]) => Promise<void>;
   all: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 }
+
+export type Queries = Pick<SqlConnection, 'run' | 'all'>;
+
+/** The one writer: every query and transaction waits for the one before. */
+export interface Database extends Queries {
+  /** All or nothing. Inside `work`, use only the queries that it is given. */
+  transaction: <T>(work: (queries: Queries) => Promise<T>) => Promise<T>;
+}

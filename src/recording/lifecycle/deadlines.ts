@@ -1,0 +1,43 @@
+import { ONLY_A_VEHICLE_MPS } from './fixes';
+import { CONFIRM_MS, STALL_MS, STOP_WINDOW_MS, type OpenTrip, type RecorderState, type Turn } from './state';
+import { closeTrip, forgetPlace, openTrip } from './trip';
+
+const WALKED_AWAY_MS = 30_000;
+
+function parkedDeadline({ motion, stillSince }: RecorderState, trip: OpenTrip): number {
+  if (!motion || motion.activity === 'automotive' || stillSince === null) return Infinity;
+  if (trip.source !== 'auto' && trip.movedAt === null) return Infinity;
+  // A smooth tunnel reads as stationary and gives no fix to say otherwise.
+  const lastSpeed = trip.track.screening.last?.speedMps ?? 0;
+  if (motion.activity === 'stationary' && motion.since === stillSince && lastSpeed >= ONLY_A_VEHICLE_MPS)
+    return Infinity;
+  // A reading from before a start by hand is the walk to the car, and says nothing of the drive.
+  const movedAt = motion.t <= trip.openedAt ? (trip.movedAt ?? 0) : trip.overruledAt;
+  return Math.max(stillSince, movedAt) + STOP_WINDOW_MS;
+}
+
+function hasReallyStopped({ motion, stillSince }: RecorderState, t: number): boolean {
+  if (!motion || motion.activity === 'automotive' || stillSince === null) return false;
+  return t - stillSince >= STOP_WINDOW_MS || (motion.activity === 'walking' && t - motion.since >= WALKED_AWAY_MS);
+}
+
+/** Acts on every deadline up to `t` as of its own time, so a late tick gives the same result as a punctual one. */
+export function passTime(turn: Turn, t: number) {
+  const { state } = turn;
+  state.now = Math.max(state.now, t);
+  if (state.drivingSince !== null && t >= state.drivingSince + CONFIRM_MS) {
+    openTrip(turn, 'auto', state.drivingSince, state.drivingSince + CONFIRM_MS);
+  }
+  const { trip } = state;
+  if (trip) {
+    const parkedAt = parkedDeadline(state, trip);
+    const stalledAt = (trip.progress?.t ?? trip.openedAt) + STALL_MS;
+    const due = Math.min(parkedAt, stalledAt);
+    if (t >= due) closeTrip(turn, trip, due === parkedAt ? 'parked' : 'stalled', due);
+  }
+  if (state.awaits === 'realStop' && hasReallyStopped(state, t)) {
+    state.awaits = null;
+    // Places passed since the stop by hand belong to no trip.
+    if (state.trail.length !== 1 || (state.trail[0]?.t ?? 0) > (state.lastCommand?.t ?? 0)) forgetPlace(turn);
+  }
+}

@@ -1,0 +1,57 @@
+import type { Fix } from '@/types/sensing';
+import { metresBetween, placeOf } from '../geo';
+import { joinLeadIn, leadInDistanceM } from '../track/leadIn';
+import { isUsable } from '../track/screening';
+import { extendTrack, STANDING_MPS } from '../track/track';
+import { isOutOfCar } from './motion';
+import type { OpenTrip, RecorderState, Turn } from './state';
+
+const APPROXIMATE_M = 500;
+/** Nobody walks or cycles at 58 km/h, whatever the motion sensor says. */
+export const ONLY_A_VEHICLE_MPS = 16;
+/** Movement with no longer pause than this is one run. */
+const SAME_RUN_MS = 15_000;
+const CRAWL_M = 150;
+
+function recoverStart(state: RecorderState, trip: OpenTrip, firstFix: Fix) {
+  trip.leadIn = joinLeadIn(state.trail, firstFix, trip.startedAt);
+  trip.leadInM = leadInDistanceM(trip.leadIn, firstFix);
+  trip.startedAt = Math.min(trip.startedAt, trip.leadIn[0]?.t ?? Infinity);
+}
+
+function followCar(state: RecorderState, trip: OpenTrip, fix: Fix, carPaceMps: number | null, previous: Fix | null) {
+  const isSameRun = trip.movedAt !== null && fix.t - trip.movedAt <= SAME_RUN_MS;
+  if (carPaceMps !== null) {
+    const overrules = !isOutOfCar(state) || Math.min(carPaceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
+    if (overrules) trip.overruledAt = fix.t;
+    // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
+    if (overrules || isSameRun) {
+      trip.movedAt = fix.t;
+      trip.arrival = trip.progress = placeOf(fix);
+      return;
+    }
+  }
+  const isRollingToRest = isSameRun && previous?.t === trip.arrival?.t && (previous?.speedMps ?? 0) >= STANDING_MPS;
+  if (isRollingToRest) trip.arrival = placeOf(fix);
+  const isCrawling = state.motion?.activity === 'automotive' && (fix.speedMps ?? 0) >= STANDING_MPS;
+  if (isCrawling && trip.progress && metresBetween(trip.progress, fix) > CRAWL_M) trip.progress = placeOf(fix);
+}
+
+export function takeFix({ state, effects }: Turn, { t, lat, lon, speedMps, accuracyM }: Fix) {
+  const { trip } = state;
+  if (!trip || t < trip.startedAt || (trip.source === 'auto' && t < trip.openedAt)) return;
+  const fix = { t, lat, lon, speedMps, accuracyM };
+  const kind = isUsable(fix) ? 'usable' : (accuracyM ?? 0) >= APPROXIMATE_M ? 'approximate' : 'poor';
+  trip.fixCounts = { ...trip.fixCounts, [kind]: trip.fixCounts[kind] + 1 };
+  state.lastFixAt = Math.max(state.lastFixAt ?? t, t);
+  if (kind !== 'usable') return;
+
+  // Stored even when it is late or doubted: the finished trip is measured again from all its fixes, in order.
+  effects.push({ type: 'point', tripId: trip.id, point: { ...fix, isEstimated: false } });
+  const previous = trip.track.screening.last;
+  const { track, believed, carPaceMps } = extendTrack(trip.track, fix);
+  trip.track = track;
+  if (!believed[0]) return;
+  if (!previous && trip.source === 'auto') recoverStart(state, trip, believed[0]);
+  followCar(state, trip, fix, carPaceMps, previous);
+}

@@ -1,0 +1,53 @@
+import type { SensedEvent } from '@/types/sensing';
+import { metresBetween } from '../geo';
+import { addToTrail } from '../track/leadIn';
+import { CONFIRM_MS, type RecorderState, type Turn } from './state';
+import { noteMiss } from './trip';
+
+const LEFT_THE_PLACE_M = 500;
+
+type Reading = Extract<SensedEvent, { type: 'activity' }>;
+
+export function isOutOfCar({ motion }: RecorderState): boolean {
+  return motion !== null && motion.activity !== 'automotive' && motion.activity !== 'stationary';
+}
+
+function mayStart({ isArmed, trip, awaits }: RecorderState): boolean {
+  return isArmed && !trip && !awaits;
+}
+
+/** Phones say "automotive" for a few seconds on the walk from the car. With no movement, that resets nothing. */
+function resumesStillness({ motion, stillSince, trip }: RecorderState, t: number): boolean {
+  if (!trip || !motion || stillSince === null || stillSince < trip.openedAt) return false;
+  return t - motion.since < CONFIRM_MS && (trip.movedAt ?? 0) < motion.since;
+}
+
+export function takeReading(turn: Turn, { t, activity, confidence }: Reading) {
+  const { state } = turn;
+  const { motion } = state;
+  state.lastActivityAt = Math.max(state.lastActivityAt ?? t, t);
+  if (confidence === 'low' || activity === 'unknown') return;
+  // Of two readings at one instant, automotive wins.
+  if (motion && (t < motion.t || (t === motion.t && motion.activity === 'automotive'))) return;
+
+  if (activity === 'automotive') {
+    if (mayStart(state)) state.drivingSince ??= t;
+  } else {
+    if (state.drivingSince !== null) noteMiss(turn, 'auto', 'notConfirmed');
+    state.drivingSince = null;
+    if (state.awaits === 'freshEvidence') state.awaits = null;
+    if (!motion || (motion.activity === 'automotive' && !resumesStillness(state, t))) state.stillSince = t;
+  }
+  state.motion = { activity, t, since: motion?.activity === activity ? motion.since : t };
+}
+
+export function takeCoarse({ state }: Turn, seen: Extract<SensedEvent, { type: 'coarse' }>) {
+  if (!state.isArmed || state.trip?.track.mark) return;
+  const before = state.trail.at(-1);
+  state.trail = addToTrail(state.trail, seen);
+  const after = state.trail.at(-1);
+  if (state.awaits !== 'freshEvidence' || !before || !after || metresBetween(before, after) < LEFT_THE_PLACE_M) return;
+  // The sensor is stuck on automotive, and now the phone really is moving.
+  state.awaits = null;
+  state.drivingSince = seen.t;
+}

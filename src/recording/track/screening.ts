@@ -1,0 +1,54 @@
+import type { Fix } from '@/types/sensing';
+import { metresBetween, secondsBetween } from '../geo';
+
+const MAX_ACCURACY_M = 50;
+export const ASSUMED_ACCURACY_M = 10;
+const MIN_SPACING_MS = 400;
+/** Above any train and below any airliner. */
+const TOP_SPEED_MPS = 110;
+const SPEED_GAIN_MPS2 = 3;
+const SLACK_M = 30;
+/** How many fixes in a row must agree before the first is believed, and before a jump is. */
+const WITNESSES = { first: 3, jump: 8 };
+
+/** Tells the fixes that follow the car from stale, stray and repeated ones. */
+export interface Screening {
+  last: Fix | null;
+  /** Fixes that agree with one another but not with `last`. */
+  doubted: Fix[];
+}
+
+export interface Screened {
+  screening: Screening;
+  believed: Fix[];
+  /** The car cannot have driven from the last believed fix to these. */
+  isJump: boolean;
+}
+
+export const NEW_SCREENING: Screening = { last: null, doubted: [] };
+
+export function isUsable({ lat, lon, accuracyM }: Fix): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (accuracyM ?? 0) <= MAX_ACCURACY_M;
+}
+
+function canFollow(from: Fix, to: Fix): boolean {
+  const seconds = secondsBetween(from, to);
+  // A zero can mean unknown, so only a speed above it narrows the reach.
+  const reported = Math.max(from.speedMps ?? 0, to.speedMps ?? 0);
+  const speed = reported > 0 ? Math.min(TOP_SPEED_MPS, reported + SPEED_GAIN_MPS2 * seconds) : TOP_SPEED_MPS / 2;
+  const blurM = (from.accuracyM ?? ASSUMED_ACCURACY_M) + (to.accuracyM ?? ASSUMED_ACCURACY_M) + SLACK_M;
+  return metresBetween(from, to) <= speed * seconds + blurM;
+}
+
+export function screenFix(screening: Screening, fix: Fix): Screened {
+  const { last, doubted } = screening;
+  const previous = doubted.at(-1) ?? last;
+  if (previous && fix.t - previous.t < MIN_SPACING_MS) return { screening, believed: [], isJump: false };
+  if (last && canFollow(last, fix)) return { screening: { last: fix, doubted: [] }, believed: [fix], isJump: false };
+
+  const run = previous && canFollow(previous, fix) ? [...doubted, fix] : [fix];
+  if (run.length < (last ? WITNESSES.jump : WITNESSES.first)) {
+    return { screening: { last, doubted: run }, believed: [], isJump: false };
+  }
+  return { screening: { last: fix, doubted: [] }, believed: run, isJump: last !== null };
+}

@@ -1,0 +1,21 @@
+import initSqlJs from 'sql.js';
+import type { SqlConnection, SqlValue } from './types';
+
+/** The same SQLite in Node, for replay and tests. Keep the connection to keep the data across a restart. */
+export async function openMemoryDatabase(): Promise<SqlConnection> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    exec: async (script) => void database.exec(script),
+    run: async (sql, params) => void database.run(sql, params),
+    async all<Row>(sql: string, params: SqlValue[]) {
+      const rows: Row[] = [];
+      database.each(
+        sql,
+        params,
+        (row) => rows.push(row as Row),
+        () => undefined,
+      );
+      return rows;
+    },
+  };
+}
