@@ -1,1 +1,55 @@
-export const account = {};
+const serverFault = 'The server is having trouble. Try again in a moment.';
+
+export const account = {
+  label: 'Account',
+  failures: {
+    offline: 'The server could not be reached. Check your connection and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    keychain_locked: 'Unlock your phone and try again.',
+    invalid_request: 'The server did not accept that. Check it and try again.',
+    unauthorized: 'This account no longer exists. Choose a handle to start again. Your drives are still here.',
+    not_found: 'That driver is no longer here.',
+    handle_taken: 'That handle is taken. Try another.',
+    impossible_summary: 'Its distance or time is outside what a league accepts.',
+    ends_in_future: 'The phone’s clock is ahead. Check its date and time.',
+    invite_expired: 'That invite has expired or was already used. Ask for a new one.',
+    own_invite: 'That is your own invite. Send it to a friend.',
+    not_an_image: 'That file is not a photo. Choose another.',
+    too_large: 'That is too large to send.',
+    rate_limited: 'Too many tries. Wait a little and try again.',
+    unavailable: serverFault,
+    internal: serverFault,
+  },
+  suspended: 'Account suspended',
+  suspendedBecause: (reason: string) => `Your drives are still recorded, but you are off the boards. Reason: ${reason}`,
+  notLoaded: 'This could not be loaded',
+  updated: (ago: string) => `Updated ${ago}`,
+  noRecovery: 'This account lives on this phone. With no email or password, it cannot be recovered on another.',
+  sharing: {
+    title: 'Share driving status',
+    help: 'Friends see Driving, Parked or Idle, never a place.',
+    question: 'Share your driving status?',
+    explanation:
+      'Friends will see Driving, Parked or Idle, never a place. They can tell when your drives start and end, and so could estimate your average pace. You can change this in Settings.',
+    agree: 'Share status',
+    decline: 'Don’t share',
+  },
+  waiting: (count: number) => `${count} ${count === 1 ? 'change is' : 'changes are'} waiting to sync`,
+  setAside: 'Drives not counted',
+  blocked: {
+    title: 'Blocked drivers',
+    empty: 'You have not blocked anyone',
+    emptyHelp: 'To block a driver, tap their row in League or Friends.',
+    help: 'Handles stay hidden while blocked. Unblocking does not restore a friendship.',
+    since: (when: string) => `Blocked ${when}`,
+    unblock: 'Unblock',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: 'This cannot be undone',
+    help: 'Every drive and route on this phone is erased now. Your handle, photo, league place, streak and friendships are deleted from the server as soon as it can be reached.',
+    field: 'Your handle',
+    fieldHelp: (handle: string) => `Type ${handle} to confirm.`,
+    confirm: 'Delete my account',
+  },
+};

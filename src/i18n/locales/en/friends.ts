@@ -1,1 +1,44 @@
-export const friends = {};
+export const friends = {
+  compareBy: 'Compare by',
+  thisWeek: 'This week',
+  empty: { title: 'No friends yet', help: 'Invite someone to compare totals. Friends never see a route or a place.' },
+  statuses: { driving: 'Driving', parked: 'Parked', idle: 'Idle' },
+  joined: (handle: string) => `You and ${handle} are now friends.`,
+  already: (handle: string) => `You and ${handle} are already friends.`,
+  invite: {
+    action: 'Invite',
+    title: 'Invite a friend',
+    code: 'Invite code',
+    help: (day: string) => `It works once, until ${day}.`,
+    message: (link: string, code: string) => `Compare drives with me on Driving Tracker: ${link} (code ${code})`,
+    share: 'Share link',
+    copy: 'Copy link',
+    copied: 'Link copied',
+    notShared: 'That did not work here. Send the code shown instead.',
+  },
+  redeem: {
+    action: 'Enter code',
+    title: 'Friend invite',
+    help: 'Friends see each other’s weekly distance, Drive Score and streak, never a route or a place.',
+    malformed: (length: number) => `An invite code has ${length} letters and digits.`,
+    accept: 'Accept invite',
+  },
+  block: {
+    action: 'Block',
+    help: 'Any friendship ends, and they show as Hidden driver in your league. They are not told.',
+    done: 'Driver blocked',
+  },
+  remove: {
+    action: 'Remove friend',
+    help: 'You leave each other’s boards. It takes a new invite to be friends again.',
+    done: 'Friend removed',
+  },
+  report: {
+    action: 'Report',
+    reason: 'Reason',
+    reasons: { handle: 'Handle', photo: 'Photo', cheating: 'Cheating', other: 'Other' },
+    note: 'Note (optional)',
+    send: 'Send report',
+    done: 'Report sent. A moderator will review it.',
+  },
+};

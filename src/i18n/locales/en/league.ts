@@ -1,1 +1,29 @@
-export const league = {};
+export const league = {
+  position: 'League position',
+  tier: (tier: number, tiers: number) => `Tier ${tier} of ${tiers}`,
+  rank: (rank: number) => `#${rank}`,
+  outOf: (size: number) => `of ${size}`,
+  endsIn: (left: string) => `Ends in ${left}`,
+  ended: 'Week over',
+  zones: { promote: 'Promotion zone', stay: 'Staying in this tier', demote: 'Demotion zone' },
+  you: 'You',
+  hiddenDriver: 'Hidden driver',
+  unseated: { title: 'No league yet this week', help: 'Your first drive of the week gives you a place.' },
+  finalising: {
+    title: 'Finalising last week',
+    help: 'Others are still finishing their Sunday. Your new drives will count once the result is in.',
+  },
+  outcomes: { promote: 'You were promoted', stay: 'You kept your tier', demote: 'You moved down a tier' },
+  lastResult: (rank: number, distance: string, monday: string) => `#${rank} with ${distance} in the week of ${monday}`,
+  closed: (outcome: string, rank: number) => `League closed at #${rank}. ${outcome}.`,
+  change: {
+    joined: 'Joined this week’s league',
+    up: (places: number) => `Up ${places} ${places === 1 ? 'place' : 'places'}`,
+    same: 'No change',
+    waiting: 'Waiting to sync',
+    uncounted: 'This drive is not counted',
+  },
+  bestStreak: (days: string) => `Best: ${days}`,
+  freezeUsed: 'Freeze used this week',
+  freezeReady: 'Freeze ready',
+};

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { openStoredValue } from '../storage/storedValue';
+import type { KeyValueStore } from '../storage/types';
+
+/** For state where only the latest value matters: remembers what the server is known to hold. */
+export async function openLastTold<T>(keyValue: KeyValueStore, key: string, send: (value: T) => Promise<unknown>) {
+  const told = await openStoredValue(keyValue, key, z.string().nullable(), null);
+  let resets = 0;
+  return {
+    async tell(value: T) {
+      const text = JSON.stringify(value);
+      if (told.get() === text) return;
+      const resetsBefore = resets;
+      // If the reply is lost, the server may hold either value.
+      await told.reset();
+      await send(value);
+      if (resets === resetsBefore) await told.update(() => text);
+    },
+    reset() {
+      resets += 1;
+      return told.reset();
+    },
+  };
+}
