@@ -22,6 +22,7 @@ export const premium = {
   cancel: 'End Premium',
   cancelHelp: 'Drives older than 7 days are hidden but kept, and the map goes back to Standard.',
   ended: 'Premium has ended. Your drives are kept.',
+  bought: 'Welcome to Premium',
   restored: 'Premium is restored',
   nothingToRestore: 'There is no purchase to restore',
   unreachable: 'The store could not be reached, so your plan is unchanged. Check your connection.',

@@ -24,6 +24,7 @@ export const premium: Dictionary['premium'] = {
   cancel: 'プレミアムを終了',
   cancelHelp: '7日より前のドライブは非表示になりますが、削除はされません。地図は標準に戻ります。',
   ended: 'プレミアムを終了しました。記録は残っています。',
+  bought: 'プレミアムへようこそ',
   restored: 'プレミアムを復元しました',
   nothingToRestore: '復元できる購入はありません',
   unreachable: 'ストアに接続できませんでした。プランは変わっていません。通信状況をご確認ください。',

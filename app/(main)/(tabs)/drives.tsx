@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { DriveList } from '@/components/history/DriveList';
+import { IconButton, Screen } from '@/components/ui';
+import { useAppearance } from '@/contexts/AppearanceContext';
+
+export default function DrivesScreen() {
+  const { common, history } = useAppearance().words;
+  const [isEditing, setIsEditing] = useState(false);
+  const edit = (
+    <IconButton
+      icon={isEditing ? 'checkmark' : 'create-outline'}
+      label={isEditing ? common.done : history.edit}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+  return (
+    <Screen isTab title={common.tabs.drives} scrolls={false} headerAction={edit}>
+      <DriveList isEditing={isEditing} />
+    </Screen>
+  );
+}

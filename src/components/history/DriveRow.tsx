@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { ScoreRing } from '@/components/drive/ScoreRing';
+import { TripActionSheet } from '@/components/drive/TripActionSheet';
+import { Chip, Icon, IconButton, Tap, Txt, Wrap } from '@/components/ui';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useTripActions } from '@/hooks/drive/useTripActions';
+import { space } from '@/theme';
+import type { FinishedTrip } from '@/types/trip';
+import { SwipeToDelete } from './SwipeToDelete';
+
+/** While the list is being edited, a Delete button stands in for the swipe. */
+export function DriveRow({ trip, isEditing }: { trip: FinishedTrip; isEditing: boolean }) {
+  const { palette, words, formats } = useAppearance();
+  const { history } = words;
+  const router = useRouter();
+  const { setPassenger, askToDelete, question } = useTripActions(trip);
+  const when = `${formats.day(trip.endedAt)} ${formats.time(trip.endedAt)}`;
+
+  return (
+    <>
+      <SwipeToDelete onSwiped={askToDelete}>
+        <View testID="drive-row" style={[styles.row, { backgroundColor: palette.page, borderColor: palette.line }]}>
+          <Tap style={styles.summary} onPress={() => router.push(`/drive/${trip.id}`)}>
+            <ScoreRing score={trip.score} size={space.xxl} />
+            <View style={styles.words}>
+              <Wrap gap="sm">
+                <Txt size="subheading">{formats.distance(trip.distanceM)}</Txt>
+                {trip.isNew && <Chip label={history.new} />}
+                {trip.isPassenger && <Chip tone="neutral" label={history.passenger} />}
+              </Wrap>
+              <Txt size="small" ink="softInk">
+                {when}
+              </Txt>
+            </View>
+          </Tap>
+          {isEditing ? (
+            <IconButton icon="trash-outline" label={history.deleteDrive(when)} onPress={askToDelete} />
+          ) : (
+            <Tap
+              role="switch"
+              aria-checked={trip.isPassenger}
+              aria-label={history.passengerSwitch(when)}
+              style={styles.passenger}
+              onPress={() => setPassenger(!trip.isPassenger)}
+            >
+              <Icon
+                name={trip.isPassenger ? 'checkbox' : 'square-outline'}
+                color={trip.isPassenger ? palette.accentInk : palette.softInk}
+              />
+              <Txt size="caption" ink="softInk">
+                {history.passenger}
+              </Txt>
+            </Tap>
+          )}
+        </View>
+      </SwipeToDelete>
+      <TripActionSheet question={question} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.md, borderBottomWidth: 1 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: 0 },
+  words: { flex: 1 },
+  passenger: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '@/components/ui';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { space } from '@/theme';
+
+/** The row springs back at once, so a recycled row is never left open on another drive. */
+export function SwipeToDelete({ onSwiped, children }: { onSwiped: () => void; children: ReactNode }) {
+  const { palette } = useAppearance();
+  const row = useRef<SwipeableMethods>(null);
+
+  function springBack() {
+    row.current?.close();
+    onSwiped();
+  }
+
+  return (
+    <Swipeable
+      ref={row}
+      overshootRight={false}
+      onSwipeableWillOpen={springBack}
+      renderRightActions={() => (
+        <View style={[styles.behind, { backgroundColor: palette.badFill }]}>
+          <Icon name="trash-outline" size="lg" color={palette.onFill} />
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: { justifyContent: 'center', paddingHorizontal: space.xl },
+});
