@@ -7,7 +7,7 @@ export const home = {
   standingBy: {
     auto: 'Just drive. Recording starts by itself.',
     manual: 'Tap Start before you set off.',
-    carconnect: 'Set up your car’s connection to start trips.',
+    carconnect: 'Trips follow your car, once it is set up.',
   },
   live: {
     recording: 'Recording',

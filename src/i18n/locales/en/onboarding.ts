@@ -15,9 +15,9 @@ export const onboarding = {
   car: { title: 'Pick your car', help: 'It stands beside your handle. You can add a photo later.', skip: 'Skip' },
   mode: { title: 'How should drives start?', help: 'You can change this in Settings at any time.' },
   account: {
-    title: 'Ready to go',
+    title: 'One last step',
     help: 'Your account needs no email or password. It belongs to this phone, and cannot be moved to another.',
     create: 'Create account',
-    failed: 'Your account was not created',
+    failed: (reason: string) => `Your account was not created. ${reason}`,
   },
 };

@@ -157,6 +157,8 @@ export const recording = {
     noCar: { title: 'No car chosen', help: 'Pick it from the devices paired with this phone.' },
     chosenHelp: 'Trips follow its connection.',
     chooseCar: 'Choose your car',
+    pairedLabel: 'Paired devices',
+    listFailed: 'The paired devices could not be read. Turn Bluetooth on and try again.',
     forgetCar: 'Forget this car',
     bluetoothRefused: { title: 'Bluetooth is not allowed', help: 'In Settings, allow Permissions › Nearby devices.' },
     nonePaired: { title: 'No paired devices', help: 'Turn Bluetooth on and pair the phone with your car first.' },

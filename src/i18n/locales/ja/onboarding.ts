@@ -21,9 +21,9 @@ export const onboarding: Dictionary['onboarding'] = {
   },
   mode: { title: '記録の始め方は？', help: '設定でいつでも変更できます。' },
   account: {
-    title: '準備ができました',
+    title: '最後のステップです',
     help: 'メールもパスワードも不要です。アカウントはこの端末専用で、ほかの端末には移せません。',
     create: 'アカウントを作成',
-    failed: 'アカウントを作成できませんでした',
+    failed: (reason) => `アカウントを作成できませんでした。${reason}`,
   },
 };

@@ -155,6 +155,8 @@ export const recording: Dictionary['recording'] = {
     noCar: { title: '車が選ばれていません', help: 'この端末とペア設定済みの機器から選んでください。' },
     chosenHelp: 'この機器の接続に合わせて記録します。',
     chooseCar: '車を選ぶ',
+    pairedLabel: 'ペア設定済みの機器',
+    listFailed: '機器の一覧を取得できませんでした。Bluetoothをオンにして、もう一度お試しください。',
     forgetCar: 'この車を解除',
     bluetoothRefused: {
       title: 'Bluetoothが許可されていません',

@@ -1,0 +1,33 @@
+import { Card, Chip, Figure, Txt, Wrap } from '@/components/ui';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useNow } from '@/hooks/useNow';
+import type { LiveTrip } from '@/services/recorder/types';
+import { stopwatch } from './stopwatch';
+
+export function LivePanel({ trip }: { trip: LiveTrip }) {
+  const { palette, words, formats } = useAppearance();
+  const { live } = words.home;
+  const now = useNow(1000);
+  return (
+    <Card style={{ borderColor: palette.accent }}>
+      <Wrap gap="sm">
+        <Chip icon="radio-button-on" tone="good" label={live.recording} />
+        {!trip.hasSignal && <Chip icon="locate-outline" tone="warning" label={live.noSignal} />}
+      </Wrap>
+      <Wrap>
+        <Figure
+          testID="live-distance"
+          label={words.common.distance}
+          value={formats.distanceValue(trip.distanceM)}
+          unit={formats.units}
+          size="display"
+          ink="accentInk"
+        />
+        <Figure testID="live-time" label={live.elapsed} value={stopwatch(now - trip.startedAt)} size="display" />
+      </Wrap>
+      <Txt size="small" ink="softInk">
+        {live.help}
+      </Txt>
+    </Card>
+  );
+}
