@@ -32,7 +32,7 @@ export function SuspensionBanner({ error }: { error: unknown }) {
 }
 
 /** Stands in for something that the server has not sent yet. */
-export function Unfetched({ error, refetch }: { error: Error | null; refetch: () => unknown }) {
+function Unfetched({ error, refetch }: { error: Error | null; refetch: () => unknown }) {
   const { words } = useAppearance();
   if (!error) return <Loading />;
   return (

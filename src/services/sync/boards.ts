@@ -1,4 +1,4 @@
-import { friendsBoardSchema, leagueSchema, profileSchema } from '@driving-tracker/contract';
+import { blockListSchema, friendsBoardSchema, leagueSchema, profileSchema } from '@driving-tracker/contract';
 import { z, type ZodType } from 'zod';
 import type { Observable } from '@/utils/observable';
 import type { Api } from '../api/types';
@@ -47,6 +47,7 @@ export async function openBoards({ keyValue, clock }: Pick<Device, 'keyValue' | 
     profile: await openBoard('profile', profileSchema, api.profile),
     league: await openBoard('league', leagueSchema, api.league),
     friends: await openBoard('friends', friendsBoardSchema, api.friends),
+    blocks: await openBoard('blocks', blockListSchema, api.blocks),
   };
 }
 

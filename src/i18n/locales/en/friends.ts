@@ -1,6 +1,7 @@
 export const friends = {
   compareBy: 'Compare by',
   thisWeek: 'This week',
+  daysInARow: 'Days in a row',
   empty: { title: 'No friends yet', help: 'Invite someone to compare totals. Friends never see a route or a place.' },
   statuses: { driving: 'Driving', parked: 'Parked', idle: 'Idle' },
   joined: (handle: string) => `You and ${handle} are now friends.`,

@@ -3,6 +3,7 @@ import type { Dictionary } from '../en';
 export const friends: Dictionary['friends'] = {
   compareBy: '比較する項目',
   thisWeek: '今週',
+  daysInARow: '連続日数',
   empty: { title: 'まだフレンドがいません', help: '招待して記録を比べましょう。ルートや場所は共有されません。' },
   statuses: { driving: '運転中', parked: '駐車中', idle: '休止中' },
   joined: (handle) => `${handle}さんとフレンドになりました。`,
