@@ -69,6 +69,8 @@ export const profileSchema = z.object({
   ...carImageShape,
   createdAt: z.iso.datetime(),
   streak: streakSchema,
+  /** The streak as it stood when last week ended. */
+  lastWeekStreak: z.int().optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -1,0 +1,80 @@
+import type { Writable } from 'node:stream';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { authenticate } from './accounts/driver';
+import { accountRoutes, signUpRoutes } from './accounts/routes';
+import type { Context, Feature } from './context';
+import { friendRoutes } from './friends/routes';
+import { healthRoutes } from './http/health';
+import { MAX_JSON_BYTES, rateLimits } from './http/limits';
+import { describeApi } from './http/openApi';
+import { Refusal, sendError } from './http/refusal';
+import { securityHeaders } from './http/securityHeaders';
+import { invitePageRoutes, inviteRoutes } from './invites/routes';
+import { leagueRoutes } from './leagues/routes';
+import { photoDownloadRoutes, photoUploadRoutes } from './photos/routes';
+import { safetyRoutes } from './safety/routes';
+import { siteRoutes } from './sites/routes';
+import { summaryRoutes } from './summaries/routes';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const FOR_DRIVERS = [
+  accountRoutes,
+  summaryRoutes,
+  leagueRoutes,
+  friendRoutes,
+  inviteRoutes,
+  safetyRoutes,
+  photoUploadRoutes,
+];
+
+const driverRoutes: Feature = async (app, context) => {
+  app.addHook('onRequest', (request) => authenticate(context.db, request));
+  for (const feature of FOR_DRIVERS) await app.register(feature, context);
+};
+
+const FEATURES = [healthRoutes, signUpRoutes, driverRoutes, invitePageRoutes, photoDownloadRoutes, siteRoutes];
+
+/** The route's pattern alone: a real path can hold an invite code or a photo's id, and an address is a place. */
+const describeRequest = ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url });
+
+/** Many clients label every request as JSON, also one that has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null, undefined);
+    void parseJson(request, body, done);
+  });
+}
+
+export async function buildApp(context: Context, logStream?: Writable): Promise<FastifyInstance> {
+  const { logLevel, trustedProxies, corsOrigins } = context.config;
+  const app = Fastify({
+    logger: { level: logLevel, stream: logStream, serializers: { req: describeRequest } },
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'No such route')));
+  app.decorateRequest('driver');
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  acceptEmptyJson(app);
+
+  await app.register(helmet, securityHeaders);
+  if (corsOrigins.length > 0) {
+    const methods = ['GET', 'POST', 'PATCH', 'DELETE'];
+    await app.register(cors, { origin: corsOrigins, methods, exposedHeaders: 'retry-after' });
+  }
+  await app.register(rateLimit, rateLimits);
+  await describeApi(app);
+  for (const feature of FEATURES) await app.register(feature, context);
+  return app;
+}
