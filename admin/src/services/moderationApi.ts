@@ -30,7 +30,7 @@ export function createModerationApi(credential: string) {
       driverListSchema.parse(await read('/drivers', { handle, offset: String(offset) })).drivers,
     photo: async (reportId: string) => (await call('GET', `/reports/${reportId}/photo`)).blob(),
     decide: (reportId: string, verdict: Verdict) => call('POST', `/reports/${reportId}/verdict`, verdict),
-    suspend: (userId: string, reason: string) => call('PUT', `/drivers/${userId}/suspension`, { reason }),
+    suspend: (userId: string, reason: string) => call('POST', `/drivers/${userId}/suspension`, { reason }),
     reinstate: (userId: string) => call('DELETE', `/drivers/${userId}/suspension`),
   };
 }
