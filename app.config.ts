@@ -4,6 +4,8 @@ import english from './plugins/locales/en.json';
 const APP_ID = process.env.APP_ID ?? 'app.drivingtracker.leaderboard';
 const ACCENT = '#6366f1';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+// `npm run server`, as the iOS Simulator sees it. A real phone needs API_URL.
+const apiUrl = (process.env.API_URL ?? 'http://localhost:4000').replace(/\/+$/, '');
 
 const config: ExpoConfig = {
   name: 'Driving Tracker',
@@ -34,10 +36,14 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   // Only the web export is served under a path. On a phone it would be put in front of every link.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
-  extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
+  extra: { apiUrl, hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
     // First, because a plugin's changes are applied after those of the plugins listed below it.
     './plugins/withoutRemoteWakes.js',
+    // The scene life cycle, which builds made with Xcode 27 must use.
+    './plugins/withBackgroundLaunch.js',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    '@bacons/apple-targets',
     'expo-router',
     'expo-asset',
     'expo-font',
