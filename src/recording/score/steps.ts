@@ -1,0 +1,73 @@
+import type { TrackPoint } from '@/types/trip';
+import { paceBetween, secondsBetween } from '../geo';
+import { NOISE_RULES, SCORE_RULES } from './rules';
+
+export type Reading = TrackPoint & { speedMps: number };
+
+/** What the car did between two believable readings. */
+export interface Step {
+  from: Reading;
+  to: Reading;
+  seconds: number;
+  changeMps: number;
+  meanMps: number;
+}
+
+const hasSpeed = (point: TrackPoint): point is Reading => point.speedMps !== null && point.speedMps >= 0;
+
+/** The parts of a track that satellites measured, without inaccurate points, twins and duplicates. */
+function measuredParts(points: readonly TrackPoint[]): TrackPoint[][] {
+  let part: TrackPoint[] = [];
+  const parts = [part];
+  for (const point of points) {
+    const last = part.at(-1);
+    if (last && point.t <= last.t) continue;
+    if (point.isEstimated) parts.push((part = []));
+    else if (last && secondsBetween(last, point) < NOISE_RULES.minStepS) continue;
+    if ((point.accuracyM ?? 0) <= SCORE_RULES.worstAccuracyM) part.push(point);
+  }
+  return parts;
+}
+
+/** Android reports an unknown speed as 0, and any receiver may for a moment. */
+function isFalseZero(point: TrackPoint, before: TrackPoint | undefined, after: TrackPoint | undefined): boolean {
+  if (point.speedMps !== 0) return false;
+  const legs = [before && paceBetween(before, point), after && paceBetween(point, after)];
+  return legs.every((speed) => speed === undefined || speed > NOISE_RULES.falseZeroMps);
+}
+
+/** No step crosses an estimated leg or a long silence, so nothing can be charged there. */
+export function measuredSteps(points: readonly TrackPoint[]): Step[] {
+  return measuredParts(points).flatMap((part) => {
+    const readings = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
+    return readings.flatMap((to, i) => {
+      const from = readings[i - 1];
+      if (!from) return [];
+      const seconds = secondsBetween(from, to);
+      if (seconds > NOISE_RULES.maxSpeedingStepS) return [];
+      return { from, to, seconds, changeMps: to.speedMps - from.speedMps, meanMps: (from.speedMps + to.speedMps) / 2 };
+    });
+  });
+}
+
+/** Splits a list wherever two neighbours do not belong together. */
+export function runsOf<T>(items: readonly T[], belongTogether: (a: T, b: T) => boolean): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && belongTogether(lastOf(run), item)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+export const lastOf = <T>(run: [T, ...T[]]): T => run.at(-1) ?? run[0];
+
+export const sumOf = <T>(items: readonly T[], value: (item: T) => number) =>
+  items.reduce((sum, item) => sum + value(item), 0);
+
+export const peakOf = <T>(items: readonly T[], value: (item: T) => number) =>
+  items.reduce((peak, item) => Math.max(peak, value(item)), -Infinity);
+
+/** Strictly over, where 20.1 - 16.6 is 3.5 and not a hair more. */
+export const isOver = (value: number, threshold: number) => value > threshold + 1e-9;
