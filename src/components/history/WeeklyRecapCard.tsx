@@ -24,7 +24,7 @@ export function WeeklyRecapCard({ recap }: { recap: WeeklyRecap }) {
           <Figure key={figure.label} {...figure} />
         ))}
       </Wrap>
-      {recap.rank === null && (
+      {(recap.rank === null || recap.streak === null) && (
         <Txt size="small" ink="softInk">
           {words.history.recap.untold}
         </Txt>

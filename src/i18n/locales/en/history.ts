@@ -11,7 +11,7 @@ export const history = {
     link: 'Last week’s distance, score and streak',
     lastWeek: 'Last week',
     rank: 'League position',
-    untold: 'Your streak and position appear once the league has answered.',
+    untold: 'Your streak and position come from the server, and appear once it has them.',
     place: (rank: number) => `#${rank}`,
     empty: { title: 'No drives last week', help: 'Drive this week, and your recap will be here on Monday.' },
   },

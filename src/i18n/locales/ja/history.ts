@@ -13,7 +13,7 @@ export const history: Dictionary['history'] = {
     link: '先週の距離、スコア、連続記録',
     lastWeek: '先週',
     rank: 'リーグ順位',
-    untold: '連続記録と順位は、リーグの結果を受信すると表示されます。',
+    untold: '連続記録と順位は、サーバーから先週の結果を受信すると表示されます。',
     place: (rank) => `${rank}位`,
     empty: { title: '先週のドライブはありません', help: '今週ドライブすると、月曜日にまとめが届きます。' },
   },
