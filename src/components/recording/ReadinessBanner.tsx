@@ -3,6 +3,7 @@ import { Banner, Button } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useReadiness } from '@/hooks/recording/useReadiness';
 import { useRemedy } from '@/hooks/recording/useRemedy';
+import type { Remedy } from '@/recording/readiness/types';
 import { explainFault, STAKE_TONES } from './describeReadiness';
 import { REQUIREMENT_ICONS } from './icons';
 import { PromptSheet } from './PromptSheet';
@@ -10,9 +11,10 @@ import { PromptSheet } from './PromptSheet';
 /** Names the gravest fault, what still works and the one step that mends it. Mere advice is left to the health screen. */
 export function ReadinessBanner() {
   const { words } = useAppearance();
-  const { fault, offersManual, platform } = useReadiness();
+  const { fault, alternative, platform } = useReadiness();
   const remedy = useRemedy();
   const { remedies, requirements } = words.recording;
+  const buttonFor = (step: Remedy) => ({ label: remedies[step.type], onPress: () => remedy.apply(step) });
   return (
     <>
       {fault && fault.stake !== 'comfort' && (
@@ -22,16 +24,9 @@ export function ReadinessBanner() {
             tone={STAKE_TONES[fault.stake]}
             title={requirements[fault.requirement].fault}
             help={explainFault(fault, platform, words)}
-            action={{ label: remedies[fault.remedy.type], onPress: () => remedy.apply(fault.remedy) }}
+            action={buttonFor(fault.remedy)}
           />
-          {offersManual && fault.remedy.type !== 'switchToManual' && (
-            <Button
-              look="bare"
-              size="small"
-              label={remedies.switchToManual}
-              onPress={() => remedy.apply({ type: 'switchToManual' })}
-            />
-          )}
+          {alternative && <Button look="bare" size="small" {...buttonFor(alternative)} />}
         </View>
       )}
       <PromptSheet remedy={remedy} />

@@ -17,7 +17,7 @@ export function explainFault(
   return `${effect} ${'where' in text ? text.where : text[platform]}`;
 }
 
-export function verdictOf({ canRecord, offersManual }: Readiness) {
+export function verdictOf({ canRecord, fault }: Readiness) {
   if (!canRecord) return 'blocked';
-  return offersManual ? 'limited' : 'ready';
+  return fault?.stake === 'mode' ? 'limited' : 'ready';
 }

@@ -3,7 +3,7 @@ import type { RecordingMode } from '@/types/sensing';
 import { canPrompt, type SpentPrompts } from './prompts';
 import type { Check, Remedy, Requirement, Stake } from './types';
 
-const APP_SETTINGS: Remedy = { type: 'settings', page: 'app' };
+export const APP_SETTINGS: Remedy = { type: 'settings', page: 'app' };
 
 const check = (requirement: Requirement, stake: Stake, isMet: boolean, remedy: Remedy): Check =>
   isMet ? { requirement, stake, state: 'met' } : { requirement, stake, state: 'missing', remedy };

@@ -28,8 +28,8 @@ export interface Readiness {
   checks: Check[];
   /** The single next step. */
   fault: Fault | null;
-  /** Manual mode would work as things stand, while the chosen mode does not. */
-  offersManual: boolean;
+  /** Another way out, for a driver who will not take that step. */
+  alternative: Remedy | null;
   /** What onboarding may ask for now, in order. */
   prompts: PermissionKind[];
 }

@@ -16,6 +16,7 @@ export async function postTapToStartNotice(context: NoticeContext): Promise<void
   const held = await openStoredValue(device.keyValue, 'heldStart', heldStartSchema, null);
   const inTurn = createSerial();
   let wasTapped = false;
+  let isStarting = false;
 
   async function release() {
     wasTapped = false;
@@ -29,14 +30,18 @@ export async function postTapToStartNotice(context: NoticeContext): Promise<void
       if (!start || !device.isForeground.get()) return;
       if (!wasTapped && device.clock.now() - start.at > OPENING_MS) return;
       await release();
-      await recorder.command('start', start.source);
+      isStarting = true;
+      await recorder.command('start', start.source).finally(() => (isStarting = false));
     }).catch(reportNoticeFailure);
 
   async function hear(news: RecorderNews) {
     if (news.type === 'started' && held.get()) return release();
     if (news.type !== 'startRefused' || news.reason !== 'needsForeground') return;
+    const wasOurRetry = isStarting;
     await held.update(() => ({ at: device.clock.now(), source: news.source === 'auto' ? 'manual' : news.source }));
     await device.notifier.show('tapToStart', noticeWords(context).notices.tapToStart);
+    // The app may have come on screen since the refusal.
+    if (!wasOurRetry) void startIfWanted();
   }
 
   recorder.onNews((news) => hear(news).catch(reportNoticeFailure));

@@ -146,10 +146,10 @@ export const recording = {
     },
     shortcutsLabel: 'Set up in Shortcuts',
     shortcutsSteps: [
-      'In the Shortcuts app, open Automation and tap +.',
+      'On iOS 17 or later, go to the Shortcuts app, open Automation and tap +.',
       'Choose CarPlay, or Bluetooth and your car. Pick Connects and Run Immediately.',
-      'Add this app’s “Start trip” action.',
-      'Make a second automation for Disconnects, with the “Stop trip” action.',
+      'Add this app’s “Start Trip” action.',
+      'Make a second automation for Disconnects, with the “End Trip” action.',
     ],
     openShortcuts: 'Open Shortcuts',
     shortcutsMissing: 'Shortcuts did not open. Install it from the App Store.',
@@ -167,12 +167,12 @@ export const recording = {
       ios: {
         panel: {
           title: 'Control Center',
-          help: 'On iOS 18 or later, tap + in Control Center and add this app’s control.',
+          help: 'On iOS 18 or later, tap + in Control Center and add Start Trip and End Trip.',
         },
         lockScreen: { title: 'Lock Screen', help: 'The Live Activity shows time and distance, and has a Stop button.' },
       },
       android: {
-        panel: { title: 'Quick Settings', help: 'Swipe down twice, tap the pencil and drag in this app’s tile.' },
+        panel: { title: 'Quick Settings', help: 'Swipe down twice, tap the pencil and drag in “Record trip”.' },
         lockScreen: { title: 'Lock screen', help: 'The recording notification has a Stop button.' },
       },
     },

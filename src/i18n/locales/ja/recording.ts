@@ -144,7 +144,7 @@ export const recording: Dictionary['recording'] = {
     },
     shortcutsLabel: 'ショートカットで設定',
     shortcutsSteps: [
-      'ショートカットアプリで「オートメーション」を開き、＋をタップします。',
+      'iOS 17以降のショートカットアプリで「オートメーション」を開き、＋をタップします。',
       'CarPlay、またはBluetoothと車を選び、「接続」と「すぐに実行」を選びます。',
       'このアプリの「ドライブを開始」アクションを追加します。',
       '「接続解除」のオートメーションも作り、「ドライブを終了」アクションを追加します。',
@@ -176,7 +176,7 @@ export const recording: Dictionary['recording'] = {
         lockScreen: { title: 'ロック画面', help: 'ライブアクティビティに時間と距離、終了ボタンが表示されます。' },
       },
       android: {
-        panel: { title: 'クイック設定', help: '下に2回スワイプして鉛筆をタップし、このアプリのタイルを追加します。' },
+        panel: { title: 'クイック設定', help: '下に2回スワイプして鉛筆をタップし、「ドライブを記録」を追加します。' },
         lockScreen: { title: 'ロック画面', help: '記録中の通知に終了ボタンがあります。' },
       },
     },
