@@ -15,6 +15,7 @@ import { Refusal, sendError } from './http/refusal';
 import { securityHeaders } from './http/securityHeaders';
 import { invitePageRoutes, inviteRoutes } from './invites/routes';
 import { leagueRoutes } from './leagues/routes';
+import { moderationRoutes } from './moderation/routes';
 import { photoDownloadRoutes, photoUploadRoutes } from './photos/routes';
 import { safetyRoutes } from './safety/routes';
 import { siteRoutes } from './sites/routes';
@@ -37,7 +38,15 @@ const driverRoutes: Feature = async (app, context) => {
   for (const feature of FOR_DRIVERS) await app.register(feature, context);
 };
 
-const FEATURES = [healthRoutes, signUpRoutes, driverRoutes, invitePageRoutes, photoDownloadRoutes, siteRoutes];
+const FEATURES = [
+  healthRoutes,
+  signUpRoutes,
+  driverRoutes,
+  moderationRoutes,
+  invitePageRoutes,
+  photoDownloadRoutes,
+  siteRoutes,
+];
 
 /** The route's pattern alone: a real path can hold an invite code or a photo's id, and an address is a place. */
 const describeRequest = ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url });
