@@ -1,0 +1,3 @@
+import { buildIfStale, CONSOLE, PREVIEW } from './preview/sites';
+
+void buildIfStale(PREVIEW).then(() => buildIfStale(CONSOLE));
