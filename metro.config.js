@@ -4,4 +4,6 @@ const config = getDefaultConfig(__dirname);
 // SQLite's web build, and the plate detector.
 config.resolver.assetExts.push('wasm', 'onnx');
 
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
+
 module.exports = config;

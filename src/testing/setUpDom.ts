@@ -19,6 +19,9 @@ window.ResizeObserver = class {
   disconnect = ignore;
 };
 
+// jsdom has the rule, but not the global that expo-font tests it against.
+window.CSSFontFaceRule = class {};
+
 afterEach(() => {
   cleanup();
   vi.clearAllMocks();
