@@ -1,11 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { addDays, addWeeks, format, parse } from 'date-fns';
+import { getISOWeek, getISOWeekYear, lightFormat, setISOWeek, startOfISOWeek } from 'date-fns';
 import { z } from 'zod';
 
 const MINUTE_MS = 60_000;
-const WEEK_PATTERN = "RRRR-'W'II";
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const DATE_PATTERN = 'yyyy-MM-dd';
-const inUtc = { in: tz('UTC') };
 
 /** An ISO week with its week-year, such as `2027-W01`. Sorts by time as text. */
 export type WeekId = string;
@@ -27,11 +25,15 @@ export function localDateAt(epochMs: number, utcOffsetMin: number): LocalDate {
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
-  return localDateAt(addDays(Date.parse(date), days, inUtc).getTime(), 0);
+  return localDateAt(Date.parse(date) + days * DAY_MS, 0);
 }
 
+/** date-fns reads a `Date` in the machine's own zone. Noon there is on the same date in any zone and season. */
+const atNoon = (date: LocalDate) => new Date(`${date}T12:00:00`);
+
 export function weekOfDate(date: LocalDate): WeekId {
-  return format(Date.parse(date), WEEK_PATTERN, inUtc);
+  const noon = atNoon(date);
+  return `${getISOWeekYear(noon)}-W${String(getISOWeek(noon)).padStart(2, '0')}`;
 }
 
 export function weekAt(epochMs: number, utcOffsetMin: number): WeekId {
@@ -39,11 +41,13 @@ export function weekAt(epochMs: number, utcOffsetMin: number): WeekId {
 }
 
 export function mondayOf(weekId: WeekId): LocalDate {
-  return format(parse(weekId, WEEK_PATTERN, 0, inUtc), DATE_PATTERN, inUtc);
+  const [year, week] = weekId.split('-W');
+  // 4 January is always in week 1.
+  return lightFormat(startOfISOWeek(setISOWeek(atNoon(`${year}-01-04`), Number(week))), DATE_PATTERN);
 }
 
 export function shiftWeek(weekId: WeekId, weeks: number): WeekId {
-  return format(addWeeks(Date.parse(mondayOf(weekId)), weeks, inUtc), WEEK_PATTERN, inUtc);
+  return weekOfDate(shiftDate(mondayOf(weekId), weeks * 7));
 }
 
 /** The instant of the Monday 00:00 that ends the week, on a clock with this offset. */
