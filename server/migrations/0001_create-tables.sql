@@ -24,6 +24,7 @@ CREATE TABLE users (
   CHECK (status_sharing OR status IS NULL)
 ) WITH (fillfactor = 85);
 CREATE UNIQUE INDEX users_handle ON users (lower(handle));
+CREATE INDEX users_suspended ON users (lower(handle)) WHERE suspended_reason IS NOT NULL;
 
 CREATE TABLE sign_up_keys (
   key_hash bytea PRIMARY KEY,

@@ -13,7 +13,7 @@ async function serve(): Promise<void> {
   try {
     const context = { db, config, now: Date.now };
     const app = await buildApp(context);
-    await app.listen({ host: config.host, port: config.port });
+    console.log(`The API is at ${await app.listen({ host: config.host, port: config.port })}`);
     const stopUpkeep = startUpkeep(context, app.log);
 
     await stopRequested;

@@ -1,5 +1,6 @@
 import { localDateAt, type Profile, type ProfilePatch } from '@driving-tracker/contract';
 import type { Queryable } from '../database/database';
+import { settleIfDue } from '../leagues/settlement';
 import { photoUrl } from '../photos/photoUrl';
 import { streakAtWeekStart, streakOn } from '../streaks/streak';
 import { readStreakHistory, recordEntitlement } from '../streaks/streakStore';
@@ -35,6 +36,7 @@ export async function readProfile(db: Queryable, userId: string, now: number): P
 
 export async function updateProfile(tx: Queryable, userId: string, patch: ProfilePatch, now: number): Promise<void> {
   const driver = await lockCaller(tx, userId);
+  await settleIfDue(tx, userId, now);
   await tx.query(
     `UPDATE users SET
        car_art_id = CASE WHEN $2 THEN $3 ELSE car_art_id END,

@@ -4,17 +4,25 @@ import type { Driver } from './driver';
 
 /**
  * Follows a locked driver's clock through travel and daylight saving, which moves the end of their week.
- * An offset seen before the latest known one, as in a late summary, is ignored.
+ * An offset seen before the latest known one, as in a late summary, is ignored. Gives the offset that now holds.
  */
-export async function recordUtcOffset(tx: Queryable, driver: Driver, offsetMin: number, seenAt: number): Promise<void> {
-  if (offsetMin === driver.utcOffsetMin) return;
-  const moved = await tx.query(
+export async function recordUtcOffset(
+  tx: Queryable,
+  driver: Driver,
+  offsetMin: number,
+  seenAt: number,
+): Promise<number> {
+  const latest = await tx.query(
     `UPDATE users SET utc_offset_min = $2, utc_offset_at = $3
      WHERE id = $1 AND (utc_offset_at IS NULL OR utc_offset_at <= $3) RETURNING id`,
     [driver.id, offsetMin, new Date(seenAt)],
   );
-  if (moved.length === 0) return;
+  if (latest.length === 0) return driver.utcOffsetMin;
+  if (offsetMin !== driver.utcOffsetMin) await moveClose(tx, driver, offsetMin, seenAt);
+  return offsetMin;
+}
 
+async function moveClose(tx: Queryable, driver: Driver, offsetMin: number, seenAt: number): Promise<void> {
   // Near Sunday midnight the two clocks can be in different weeks. The earlier week's end is the one in question.
   const weekId = weekAt(seenAt, Math.min(offsetMin, driver.utcOffsetMin));
   const [seat] = await tx.query<{ leagueId: string | null }>(

@@ -59,8 +59,8 @@ export async function addSummary(
   const inserted = await insertSummary(tx, userId, summary);
   if (inserted) {
     assertPlausibleDay(inserted.earlierThatDayM + summary.distanceM);
-    const offsetMin = offsetOfStamp(summary.endedAt);
-    await recordUtcOffset(tx, driver, offsetMin, Math.min(now, Date.parse(summary.endedAt)));
+    const seenAt = Math.min(now, Date.parse(summary.endedAt));
+    const offsetMin = await recordUtcOffset(tx, driver, offsetOfStamp(summary.endedAt), seenAt);
     const { awaitsSeat } = await recountWeek(tx, userId, summary.weekId, offsetMin);
     if (inserted.mayAddDate) await refreshStreak(tx, userId);
     if (awaitsSeat) await seatIfReady(tx, userId, now);
