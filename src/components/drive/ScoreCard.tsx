@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Figure, Label, Txt, Wrap } from '@/components/ui';
+import { Card, Figure, Label, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { space } from '@/theme';
 import type { FinishedTrip } from '@/types/trip';
@@ -8,7 +9,7 @@ import { verdictOn } from './verdict';
 
 const RING_SIZE = 104;
 
-export function ScoreCard({ trip }: { trip: FinishedTrip }) {
+export function ScoreCard({ trip, children }: { trip: FinishedTrip; children?: ReactNode }) {
   const { words, formats } = useAppearance();
   return (
     <Card>
@@ -19,7 +20,7 @@ export function ScoreCard({ trip }: { trip: FinishedTrip }) {
           <Txt weight={600}>{words.drive.verdict[verdictOn(trip)]}</Txt>
         </View>
       </View>
-      <Wrap>
+      <View style={styles.figures}>
         <Figure
           testID="drive-distance"
           label={words.common.distance}
@@ -27,12 +28,14 @@ export function ScoreCard({ trip }: { trip: FinishedTrip }) {
           unit={formats.units}
         />
         <Figure testID="drive-duration" label={words.common.duration} value={formats.duration(trip.durationS)} />
-      </Wrap>
+        {children}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   score: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.md },
   words: { flex: 1, gap: space.xs },
 });

@@ -19,7 +19,7 @@ interface Manoeuvre {
   after: Push[];
 }
 
-const { calmSteps, calmMps2, manoeuvreMps2, positionToleranceMps } = NOISE_RULES;
+const { calmSteps, calmMps2, catchUpMps, manoeuvreMps2, positionToleranceMps } = NOISE_RULES;
 
 function manoeuvresIn(stretch: Step[], kind: HarshKind): Manoeuvre[] {
   const direction = kind === 'harshBrake' ? -1 : 1;
@@ -41,24 +41,33 @@ function isSpike({ pushes, before, after }: Manoeuvre): boolean {
   return [before[0], after[0]].some((side) => side && -side.rate > gain / 2);
 }
 
-/** A receiver that is catching up jumps once. A car carries on, by the threshold again, in the steps beside. */
+/** A receiver that has fallen behind leaps forward in place and in speed together. */
+function isCatchingUp({ pushes }: Manoeuvre): boolean {
+  return pushes.some(({ from, to, changeMps }) => changeMps > 0 && paceBetween(from, to) - to.speedMps > catchUpMps);
+}
+
+/** Noise jumps once. A car carries on in the steps beside, to two seconds' worth of the threshold or more. */
 function carriesOn({ pushes, before, after }: Manoeuvre, threshold: number): boolean {
-  return pushes.some((push, i) => {
+  return pushes.some(({ rate, gain }, i) => {
     const beside = ((pushes[i - 1] ?? before[0])?.gain ?? 0) + ((pushes[i + 1] ?? after[0])?.gain ?? 0);
-    return isOver(push.rate, threshold) && beside > threshold;
+    // A step of two seconds has already carried on within itself.
+    const beyondOneSecond = gain - rate + beside;
+    return isOver(rate, threshold) && beyondOneSecond > threshold / 2 && gain + beside > 2 * threshold;
   });
 }
 
 function isCalmAndTrue(side: Push[]): boolean {
-  if (side.length < calmSteps || side.some(({ rate }) => Math.abs(rate) > calmMps2)) return false;
-  const error = sumOf(side, ({ from, to, meanMps }) => paceBetween(from, to) - meanMps) / side.length;
-  return Math.abs(error) <= positionToleranceMps;
+  if (side.length < calmSteps) return false;
+  const roughness = Math.sqrt(sumOf(side, ({ rate }) => rate ** 2) / calmSteps);
+  const error = sumOf(side, ({ from, to, meanMps }) => Math.abs(paceBetween(from, to) - meanMps)) / calmSteps;
+  return roughness <= calmMps2 && error <= positionToleranceMps;
 }
 
 function isReal(manoeuvre: Manoeuvre, kind: HarshKind): boolean {
   const peak = peakOf(manoeuvre.pushes, (push) => push.rate);
   const threshold = SCORE_RULES[kind].overMps2;
-  if (!isOver(peak, threshold) || peak > NOISE_RULES.impossibleMps2[kind] || isSpike(manoeuvre)) return false;
+  if (!isOver(peak, threshold) || peak > NOISE_RULES.impossibleMps2[kind]) return false;
+  if (isSpike(manoeuvre) || isCatchingUp(manoeuvre)) return false;
   return carriesOn(manoeuvre, threshold) || (isCalmAndTrue(manoeuvre.before) && isCalmAndTrue(manoeuvre.after));
 }
 

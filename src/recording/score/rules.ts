@@ -28,11 +28,13 @@ export const NOISE_RULES = {
   impossibleMps2: { harshBrake: 11, harshAccel: 8 },
   /** A step this steep belongs to the manoeuvre beside it. */
   manoeuvreMps2: 1.2,
-  /** A lone step needs this many steps on each side, none of them steeper than `calmMps2`. */
-  calmSteps: 3,
-  calmMps2: 0.9,
-  /** How far speed by position may differ from the reported speed on those sides. */
-  positionToleranceMps: 2,
+  /** A lone step needs this many steps on each side, with a root mean square no steeper than `calmMps2`. */
+  calmSteps: 4,
+  calmMps2: 0.5,
+  /** How far speed by position may differ, on average, from the reported speed on those sides. */
+  positionToleranceMps: 3,
+  /** Positions that outrun the reported speed by this much are a receiver catching up with the car. */
+  catchUpMps: 10,
   /** Events of one kind that are closer than this are one manoeuvre. */
   sameManoeuvreS: 3,
   /** Time over the limit with a shorter pause than this is listed as one stretch. */

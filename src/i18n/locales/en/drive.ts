@@ -48,16 +48,6 @@ export const drive = {
     estimated: (distance: string) => `${distance} estimated, not scored`,
     estimatedUnmeasured: 'Estimated, not scored',
   },
-  rank: {
-    label: 'League position',
-    place: (rank: number) => `#${rank}`,
-    up: (places: number) => `Up ${places}`,
-    down: (places: number) => `Down ${places}`,
-    same: 'No change',
-    joined: 'Joined the league',
-    waiting: 'Waiting to sync',
-    notCounted: 'Not counted',
-  },
   passenger: {
     label: 'I was a passenger',
     help: 'Takes this drive off all boards and your streak.',

@@ -48,16 +48,6 @@ export const drive: Dictionary['drive'] = {
     estimated: (distance) => `推定区間 ${distance}（採点対象外）`,
     estimatedUnmeasured: '推定区間（採点対象外）',
   },
-  rank: {
-    label: 'リーグ順位',
-    place: (rank) => `${rank}位`,
-    up: (places) => `${places}つアップ`,
-    down: (places) => `${places}つダウン`,
-    same: '変動なし',
-    joined: 'リーグに参加',
-    waiting: '同期待ち',
-    notCounted: '集計対象外',
-  },
   passenger: {
     label: '同乗者でした',
     help: 'このドライブをランキングと連続記録から外します。',
