@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Placard, Unread } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useDriveList } from '@/hooks/history/useDriveList';
+import { useToday } from '@/hooks/history/useToday';
 import { usePaywallAction } from '@/hooks/premium/usePaywallAction';
 import { space } from '@/theme';
 import { DriveRow } from './DriveRow';
@@ -11,6 +12,7 @@ import { DriveRow } from './DriveRow';
 export function DriveList({ isEditing }: { isEditing: boolean }) {
   const { history, premium } = useAppearance().words;
   const router = useRouter();
+  const today = useToday();
   const paywall = usePaywallAction();
   const { query, drives, hasHidden, readMore } = useDriveList();
   if (!drives || query.isError) return <Unread query={query} />;
@@ -19,9 +21,8 @@ export function DriveList({ isEditing }: { isEditing: boolean }) {
   return (
     <FlashList
       data={drives}
-      extraData={isEditing}
       keyExtractor={(trip) => trip.id}
-      renderItem={({ item }) => <DriveRow trip={item} isEditing={isEditing} />}
+      renderItem={({ item }) => <DriveRow trip={item} today={today} isEditing={isEditing} />}
       onEndReached={readMore}
       // A drive that has just ended should push the others down, not arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,3 +1,4 @@
+import { localDateAt, type LocalDate } from '@driving-tracker/contract';
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { ScoreRing } from '@/components/drive/ScoreRing';
@@ -9,13 +10,21 @@ import { space } from '@/theme';
 import type { FinishedTrip } from '@/types/trip';
 import { SwipeToDelete } from './SwipeToDelete';
 
-/** While the list is being edited, a Delete button stands in for the swipe. */
-export function DriveRow({ trip, isEditing }: { trip: FinishedTrip; isEditing: boolean }) {
+interface Props {
+  trip: FinishedTrip;
+  today: LocalDate;
+  /** A Delete button then stands in for the swipe. */
+  isEditing: boolean;
+}
+
+export function DriveRow({ trip, today, isEditing }: Props) {
   const { palette, words, formats } = useAppearance();
   const { history } = words;
   const router = useRouter();
   const { setPassenger, askToDelete, question } = useTripActions(trip);
-  const when = `${formats.day(trip.endedAt)} ${formats.time(trip.endedAt)}`;
+  const year = localDateAt(trip.endedAt, trip.utcOffsetMin).slice(0, 4);
+  const dayAndTime = `${formats.day(trip.endedAt)} · ${formats.time(trip.endedAt)}`;
+  const when = today.startsWith(year) ? dayAndTime : `${year} · ${dayAndTime}`;
 
   return (
     <>

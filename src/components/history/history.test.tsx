@@ -1,6 +1,8 @@
-import { act, screen, waitFor, within } from '@testing-library/react';
+import { act, renderHook, screen, waitFor, within } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, it, vi } from 'vitest';
+import { AppProviders } from '@/contexts/AppProviders';
+import { useDriveList } from '@/hooks/history/useDriveList';
 import { renderApp, router } from '@/testing/renderApp';
 import DrivesScreen from '../../../app/(main)/(tabs)/drives';
 import StatsScreen from '../../../app/(main)/stats';
@@ -14,7 +16,7 @@ it('hides older drives on the free tier, shows them with Premium, and hides them
   await drove(6, { distanceM: 6000, isNew: true });
   await drove(7, { distanceM: 7000 });
   renderApp(<DrivesScreen />, services);
-  expect(await screen.findByTestId('drive-row')).toHaveTextContent('6.0 kmNew');
+  expect(await screen.findByTestId('drive-row')).toHaveTextContent(/6\.0 kmNew2026 · /);
   expect(screen.getByText('Older drives need Premium')).toBeVisible();
 
   await act(() => services.billing.purchase('monthly'));
@@ -24,6 +26,18 @@ it('hides older drives on the free tier, shows them with Premium, and hides them
   await act(() => services.billing.cancel());
   expect(await screen.findByText('Older drives need Premium')).toBeVisible();
   expect(screen.queryByText('7.0 km')).toBeNull();
+});
+
+it('reads a page at a time, and misses no drive', async () => {
+  const { services, drove } = await openDriverApp();
+  for (let index = 0; index < 70; index++) await drove(1 + (index % 3));
+  const { result } = renderHook(useDriveList, {
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  await waitFor(() => expect(result.current.drives).toHaveLength(50));
+  act(() => result.current.readMore());
+  await waitFor(() => expect(result.current.drives).toHaveLength(70));
+  expect(new Set(result.current.drives?.map(({ id }) => id)).size).toBe(70);
 });
 
 it('marks a passenger in one tap, and deletes without a swipe', async () => {

@@ -1,6 +1,6 @@
 import { mapStyleSchema, unitsSchema } from '@driving-tracker/contract';
 import { PremiumSegments } from '@/components/premium/PremiumSegments';
-import { Card, Segments } from '@/components/ui';
+import { Segments } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useMapStyle } from '@/hooks/premium/useMapStyle';
 import { useSettings } from '@/hooks/useSettings';
@@ -22,7 +22,7 @@ export function DisplaySettings() {
   const { settings, changeSettings } = useSettings();
   const text = words.settings;
   return (
-    <Card>
+    <>
       <PremiumSegments
         label={text.mapStyle}
         segments={mapStyleSchema.options.map((value) => ({ value, label: text.mapStyles[value] }))}
@@ -48,6 +48,6 @@ export function DisplaySettings() {
         value={language}
         onChange={(chosen) => changeSettings({ language: chosen })}
       />
-    </Card>
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function ShareCard({ content, theme, ref }: { content: CardContent; theme
           {content.dates}
         </Txt>
       </View>
-      <CarArt artId={carArtId} width={CARD_WIDTH * 0.6} />
+      <CarArt artId={carArtId} width={CARD_WIDTH - 2 * space.lg} />
       <View>
         <Txt size="hero" {...accented}>
           {formats.distanceValue(content.distanceM)}
