@@ -12,7 +12,10 @@ export const openApp = (page: Page, route = '/') => page.goto(`/app${route}`);
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** From a fresh install to Home, allowing every prompt. Returns the handle. */
-export async function onboard(page: Page, { mode = 'Automatic' as Mode, handle = uniqueHandle() } = {}) {
+export async function onboard(
+  page: Page,
+  { mode = 'Automatic' as Mode, handle = uniqueHandle(), landsOn = 'Start trip' } = {},
+) {
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await openApp(page);
   await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
@@ -27,7 +30,7 @@ export async function onboard(page: Page, { mode = 'Automatic' as Mode, handle =
     await answerPrompt(page, 'allow');
   }
   await press('Create account');
-  await expect(page.getByRole('button', { name: 'Start trip' })).toBeVisible();
+  await expect(page.getByRole('button', { name: landsOn })).toBeVisible();
   return handle;
 }
 

@@ -24,7 +24,8 @@ export function willPrompt(system: SystemSettings, kind: PermissionKind): boolea
 
 export function afterAnswer(system: SystemSettings, kind: PermissionKind, answer: PromptAnswer): SystemSettings {
   const isRefused = answer === 'deny';
-  const next = { ...system, refusals: { ...system.refusals, [kind]: system.refusals[kind] + Number(isRefused) } };
+  const isSpent = isRefused || (system.platform === 'ios' && kind === 'always');
+  const next = { ...system, refusals: { ...system.refusals, [kind]: system.refusals[kind] + Number(isSpent) } };
   if (kind === 'motion' || kind === 'notifications') return { ...next, [kind]: isRefused ? 'denied' : 'granted' };
   if (kind === 'always') return isRefused ? next : { ...next, location: 'always' };
   if (snapshotOf(system).whileUsing.status === 'granted') {

@@ -13,7 +13,7 @@ export const systemSettingsSchema = z.object({
   notifications: grantSchema,
   hasMotionSensor: z.boolean(),
   isBatteryLimited: z.boolean(),
-  /** Prompts answered with no. Android stops asking after two, and iOS offers Always only once. */
+  /** Prompts answered with no. Android stops asking after two. iOS offers Always once, so any answer to it counts. */
   refusals: z.object({ motion: z.number(), whileUsing: z.number(), always: z.number(), notifications: z.number() }),
   /** The app has requested Always. iOS forgets this when the app's process ends. */
   wasAlwaysRequested: z.boolean(),

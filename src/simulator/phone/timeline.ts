@@ -3,7 +3,7 @@ import type { SensedEvent } from '@/types/sensing';
 import type { Observable } from '@/utils/observable';
 import type { PhoneClock } from './phoneClock';
 
-export const TICK_MS = 30_000;
+export const TICK_MS = 15_000;
 
 interface Parts {
   clock: PhoneClock;
@@ -14,7 +14,9 @@ interface Parts {
 /** Moves the phone through time, ticking as a real one does: only while it is awake above idle. */
 export function createTimeline({ clock, requested, deliver }: Parts) {
   const isAwake = () => ['confirming', 'recording'].includes(requested.get().level);
-  const nextTickAt = () => (Math.floor(clock.now() / TICK_MS) + 1) * TICK_MS;
+  let wokeAt: number | null = null;
+  requested.subscribe(() => void (wokeAt = isAwake() ? (wokeAt ?? clock.now()) : null));
+  const nextTickAt = () => (wokeAt ?? 0) + (Math.floor((clock.now() - (wokeAt ?? 0)) / TICK_MS) + 1) * TICK_MS;
 
   async function tick() {
     if (isAwake()) await deliver({ type: 'tick', t: clock.now() });

@@ -35,7 +35,7 @@ function sensedPart(log: readonly LogEvent[]): SensedEvent[] {
 /** Runs of fixes travel together, as they do to an app in the background: a commit for each is slow in a browser. */
 function inBatches(events: SensedEvent[]): SensedEvent[][] {
   const batches: SensedEvent[][] = [];
-  const slotOf = (event?: SensedEvent) => (event?.type === 'fix' ? Math.floor(event.t / (TICK_MS / 2)) : NaN);
+  const slotOf = (event?: SensedEvent) => (event?.type === 'fix' ? Math.floor(event.t / TICK_MS) : NaN);
   for (const event of events) {
     const last = batches.at(-1);
     if (last && slotOf(last[0]) === slotOf(event)) last.push(event);

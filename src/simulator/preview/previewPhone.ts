@@ -39,7 +39,7 @@ function createPreview() {
   remember('system', phone.system);
   remember('position', phone.position);
   remember('isOnline', phone.isOnline);
-  setInterval(() => void phone.tick(), TICK_MS / 2);
+  setInterval(() => void phone.tick(), TICK_MS);
   return { phone, player: createPlayer(phone) };
 }
 
