@@ -42,6 +42,17 @@ body > div:not(#root) > * {
   z-index: 1;
 }
 
+/* Sheets come later in the page, so they would cover what the system draws. */
+body:has(.phone-system) > div:not(#root) {
+  visibility: hidden;
+}
+
+@media (width < 900px) {
+  body:has(.simulator-panel[data-open='true']) > div:not(#root) {
+    visibility: hidden;
+  }
+}
+
 .simulator-strip {
   display: grid;
   height: var(--strip-height);
@@ -59,7 +70,7 @@ body > div:not(#root) > * {
   display: flex;
 }
 
-@media (min-width: 900px) {
+@media (width >= 900px) {
   /* A 390 px screen and a 440 px panel, centred together. */
   :root {
     --margin: max(24px, (100vh - 844px) / 2);
