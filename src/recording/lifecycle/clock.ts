@@ -1,26 +1,30 @@
 import type { SensedEvent } from '@/types/sensing';
 import { metresBetween } from '../geo';
-import type { RecorderState, Turn } from './state';
+import type { RecorderEvent, RecorderState, Turn } from './state';
 import { forgetPlace } from './trip';
 
 /** A smaller step of the phone's clock is not told apart from a late batch. */
-export const CLOCK_JUMP_MS = 60_000;
+const CLOCK_JUMP_MS = 60_000;
 const DRIVING_MPS = 5;
 const SAME_MOMENT_S = 10;
 
-export function phoneTime({ now, clockShiftMs }: RecorderState): number {
+type ClockMove = Extract<RecorderEvent, { shiftMs: number }>;
+
+function phoneTime({ now, clockShiftMs }: RecorderState): number {
   return now + clockShiftMs;
 }
 
-export function takeClockChange(turn: Turn, t: number, shiftMs: number) {
+export function takeClockMove(turn: Turn, { type, t, shiftMs }: ClockMove) {
   const { state } = turn;
-  const offByMs = Math.abs(t - phoneTime(state));
-  const wasInferred = offByMs < CLOCK_JUMP_MS && offByMs < Math.abs(t - shiftMs - phoneTime(state));
-  state.lastClockChangeAt = t;
-  if (wasInferred || state.now === 0) return;
-  state.clockShiftMs += shiftMs;
-  // How long ago the phone was at those places is no longer certain.
-  if (!state.trip) forgetPlace(turn);
+  const wasInferred = type === 'clockChange' && Math.abs(shiftMs - (state.inferredShiftMs ?? Infinity)) < CLOCK_JUMP_MS;
+  state.inferredShiftMs = type === 'clockSlip' ? shiftMs : null;
+  if (type === 'clockChange') state.lastClockChangeAt = t;
+  if (wasInferred) return;
+  state.clockShiftMs += Math.round(shiftMs);
+  if (state.trip || Math.abs(shiftMs) < CLOCK_JUMP_MS) return;
+  // How long ago the phone was at those places, or was stopped by hand, is no longer certain.
+  state.awaits = null;
+  forgetPlace(turn);
 }
 
 /** The last fix, if the car was at speed up to the last moment that the recorder knows of. */
@@ -39,7 +43,9 @@ export function absorbForwardJump(state: RecorderState, event: SensedEvent): boo
   state.doubtsClock = isFirstDoubt;
   if (!last || event.type !== 'fix' || event.speedMps === null || event.speedMps < DRIVING_MPS) return !isFirstDoubt;
   const drivenS = metresBetween(last, event) / event.speedMps;
-  if (drivenS <= SAME_MOMENT_S) state.clockShiftMs = event.t - last.t - Math.max(1, Math.round(drivenS)) * 1000;
+  if (drivenS > SAME_MOMENT_S) return true;
+  state.inferredShiftMs = event.t - state.clockShiftMs - last.t - Math.max(1, Math.round(drivenS)) * 1000;
+  state.clockShiftMs += state.inferredShiftMs;
   return true;
 }
 
@@ -47,14 +53,19 @@ function rank(event: SensedEvent): number {
   return event.type === 'activity' && event.activity !== 'automotive' ? 1 : 0;
 }
 
+function isRepeat(state: RecorderState, { t, shiftMs }: ClockMove): boolean {
+  const fitsOldClock =
+    Math.abs(t - shiftMs - phoneTime(state)) <= Math.min(CLOCK_JUMP_MS, Math.abs(t - phoneTime(state)));
+  return t === state.lastClockChangeAt && !fitsOldClock;
+}
+
 /** Puts a batch in time order on each side of its clock changes, and announces a clock that went back unannounced. */
-export function orderBatch(state: RecorderState, batch: SensedEvent[], clockNow: number): SensedEvent[] {
+export function orderBatch(state: RecorderState, batch: SensedEvent[], clockNow: number): RecorderEvent[] {
   const runs: SensedEvent[][] = [[]];
   for (const event of batch.filter(({ t }) => Number.isFinite(t))) {
     if (event.type !== 'clockChange') runs.at(-1)?.push(event);
     // The batch has been here before, and what precedes this change was stamped by the old clock.
-    else if (event.t === state.lastClockChangeAt && event.t <= phoneTime(state) && event !== batch[0])
-      runs.splice(0, runs.length, []);
+    else if (isRepeat(state, event)) runs.splice(0, runs.length, []);
     else runs.push([event], []);
   }
   const ordered = runs.flatMap((run) => run.sort((a, b) => a.t - b.t || rank(a) - rank(b)));
@@ -64,5 +75,5 @@ export function orderBatch(state: RecorderState, batch: SensedEvent[], clockNow:
   const after = ordered.slice(0, ordered.length - before.length);
   const t = after[0]?.t ?? clockNow;
   const shiftMs = t - 1000 - Math.max(phoneTime(state), before.at(-1)?.t ?? 0);
-  return [...before, { type: 'clockChange', t, shiftMs }, ...after];
+  return [...before, { type: 'clockSlip', t, shiftMs }, ...after];
 }

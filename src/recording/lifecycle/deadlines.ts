@@ -11,13 +11,12 @@ function parkedDeadline({ motion, stillSince }: RecorderState, trip: OpenTrip): 
   const lastSpeed = trip.track.screening.last?.speedMps ?? 0;
   if (motion.activity === 'stationary' && motion.since === stillSince && lastSpeed >= ONLY_A_VEHICLE_MPS)
     return Infinity;
-  // A reading from before a start by hand is the walk to the car, and says nothing of the drive.
-  const movedAt = motion.t <= trip.openedAt ? (trip.movedAt ?? 0) : trip.overruledAt;
-  return Math.max(stillSince, movedAt) + STOP_WINDOW_MS;
+  return Math.max(stillSince, trip.overruledAt) + STOP_WINDOW_MS;
 }
 
-function hasReallyStopped({ motion, stillSince }: RecorderState, t: number): boolean {
-  if (!motion || motion.activity === 'automotive' || stillSince === null) return false;
+function hasReallyStopped({ motion, stillSince, lastCommand }: RecorderState, t: number): boolean {
+  if (!motion) return t - (lastCommand?.t ?? 0) >= STOP_WINDOW_MS;
+  if (motion.activity === 'automotive' || stillSince === null) return false;
   return t - stillSince >= STOP_WINDOW_MS || (motion.activity === 'walking' && t - motion.since >= WALKED_AWAY_MS);
 }
 

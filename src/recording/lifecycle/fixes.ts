@@ -10,7 +10,7 @@ const APPROXIMATE_M = 500;
 /** Nobody walks or cycles at 58 km/h, whatever the motion sensor says. */
 export const ONLY_A_VEHICLE_MPS = 16;
 /** Movement with no longer pause than this is one run. */
-const SAME_RUN_MS = 15_000;
+const SAME_RUN_MS = 25_000;
 const CRAWL_M = 150;
 
 function recoverStart(state: RecorderState, trip: OpenTrip, firstFix: Fix) {
@@ -22,6 +22,8 @@ function recoverStart(state: RecorderState, trip: OpenTrip, firstFix: Fix) {
 function followCar(state: RecorderState, trip: OpenTrip, fix: Fix, carPaceMps: number | null, previous: Fix | null) {
   const isSameRun = trip.movedAt !== null && fix.t - trip.movedAt <= SAME_RUN_MS;
   if (carPaceMps !== null) {
+    const setsOffByHand = trip.source !== 'auto' && trip.movedAt === null;
+    if (setsOffByHand) trip.doubtsMotion = state.motion !== null && state.motion.activity !== 'automotive';
     const overrules = !isOutOfCar(state) || Math.min(carPaceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
     if (overrules) trip.overruledAt = fix.t;
     // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
@@ -31,7 +33,8 @@ function followCar(state: RecorderState, trip: OpenTrip, fix: Fix, carPaceMps: n
       return;
     }
   }
-  const isRollingToRest = isSameRun && previous?.t === trip.arrival?.t && (previous?.speedMps ?? 0) >= STANDING_MPS;
+  const wasRolling = previous?.t === trip.arrival?.t && (previous?.speedMps ?? 0) >= STANDING_MPS;
+  const isRollingToRest = isSameRun && wasRolling && !isOutOfCar(state);
   if (isRollingToRest) trip.arrival = placeOf(fix);
   const isCrawling = state.motion?.activity === 'automotive' && (fix.speedMps ?? 0) >= STANDING_MPS;
   if (isCrawling && trip.progress && metresBetween(trip.progress, fix) > CRAWL_M) trip.progress = placeOf(fix);

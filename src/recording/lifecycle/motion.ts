@@ -8,8 +8,8 @@ const LEFT_THE_PLACE_M = 500;
 
 type Reading = Extract<SensedEvent, { type: 'activity' }>;
 
-export function isOutOfCar({ motion }: RecorderState): boolean {
-  return motion !== null && motion.activity !== 'automotive' && motion.activity !== 'stationary';
+export function isOutOfCar({ motion, trip }: RecorderState): boolean {
+  return motion !== null && !trip?.doubtsMotion && motion.activity !== 'automotive' && motion.activity !== 'stationary';
 }
 
 function mayStart({ isArmed, trip, awaits }: RecorderState): boolean {
@@ -32,6 +32,7 @@ export function takeReading(turn: Turn, { t, activity, confidence }: Reading) {
 
   if (activity === 'automotive') {
     if (mayStart(state)) state.drivingSince ??= t;
+    if (state.trip) state.trip.doubtsMotion = false;
   } else {
     if (state.drivingSince !== null) noteMiss(turn, 'auto', 'notConfirmed');
     state.drivingSince = null;
@@ -46,8 +47,9 @@ export function takeCoarse({ state }: Turn, seen: Extract<SensedEvent, { type: '
   const before = state.trail.at(-1);
   state.trail = addToTrail(state.trail, seen);
   const after = state.trail.at(-1);
-  if (state.awaits !== 'freshEvidence' || !before || !after || metresBetween(before, after) < LEFT_THE_PLACE_M) return;
-  // The sensor is stuck on automotive, and now the phone really is moving.
+  if (!before || !after || metresBetween(before, after) < LEFT_THE_PLACE_M) return;
+  if (state.trip || state.awaits === 'realStop' || state.motion?.activity !== 'automotive') return;
+  // A sensor that already says automotive will not say so again, and now the phone really is moving.
   state.awaits = null;
-  state.drivingSince = seen.t;
+  state.drivingSince ??= seen.t;
 }

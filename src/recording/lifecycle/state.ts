@@ -12,6 +12,8 @@ export type RecorderEvent =
   /** A button in the app. Unlike a `command`, it is never a repeat. */
   | { type: 'press'; t: number; command: 'start' | 'stop'; source: CommandSource }
   | { type: 'launch'; t: number }
+  /** The clock was found to have gone back, with no `clockChange` to say so. */
+  | { type: 'clockSlip'; t: number; shiftMs: number }
   | { type: 'allowance'; canRecord: boolean; canStartByItself: boolean }
   | { type: 'refusal'; reason: RefusalReason };
 
@@ -31,6 +33,8 @@ export interface OpenTrip {
   progress: Place | null;
   /** The last movement that overrules the motion sensor. */
   overruledAt: number;
+  /** The car set off with the sensor saying otherwise, and it has not said automotive since. */
+  doubtsMotion: boolean;
   fixCounts: { usable: number; poor: number; approximate: number };
 }
 
@@ -39,6 +43,8 @@ export interface RecorderState {
   now: number;
   clockShiftMs: number;
   lastClockChangeAt: number | null;
+  /** The last shift that was worked out, whose announcement may still come. */
+  inferredShiftMs: number | null;
   /** A tick far ahead was set aside, in case the next fix shows that the clock jumped. */
   doubtsClock: boolean;
   canRecord: boolean;
@@ -91,6 +97,7 @@ export const FRESH_STATE: RecorderState = {
   now: 0,
   clockShiftMs: 0,
   lastClockChangeAt: null,
+  inferredShiftMs: null,
   doubtsClock: false,
   canRecord: false,
   isArmed: false,

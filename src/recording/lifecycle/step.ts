@@ -1,4 +1,4 @@
-import { absorbForwardJump, takeClockChange } from './clock';
+import { absorbForwardJump, takeClockMove } from './clock';
 import { passTime } from './deadlines';
 import { takeFix } from './fixes';
 import { takeCoarse, takeReading } from './motion';
@@ -46,7 +46,7 @@ function take(turn: Turn, event: RecorderEvent) {
   const { state } = turn;
   if (event.type === 'allowance') return takeAllowance(turn, event);
   if (event.type === 'refusal') return takeRefusal(turn, event.reason);
-  if (event.type === 'clockChange') takeClockChange(turn, event.t, event.shiftMs);
+  if ('shiftMs' in event) takeClockMove(turn, event);
   else if (event.type !== 'press' && event.type !== 'launch' && !absorbForwardJump(state, event)) return;
 
   const timed = { ...event, t: Math.round(event.t) - state.clockShiftMs };

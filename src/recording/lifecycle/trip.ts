@@ -1,14 +1,15 @@
 import type { DiscardReason, RefusalReason, TripSource } from '@/types/trip';
+import { placeOf } from '../geo';
 import { recentPart } from '../track/leadIn';
 import { NEW_TRACK } from '../track/track';
-import { CONFIRM_MS, type OpenTrip, type Turn } from './state';
+import { CONFIRM_MS, STOP_WINDOW_MS, type OpenTrip, type Turn } from './state';
 
 /** Slower than this at its last fix, a car is taken to be parked there. */
 const PARKING_MPS = 5;
 /** A stop pressed this soon after the last movement ends the trip at the press. */
 const STILL_DRIVING_MS = 5000;
 
-export type EndCause = 'user' | 'parked' | 'stalled' | 'interrupted';
+type EndCause = 'user' | 'parked' | 'stalled' | 'interrupted';
 
 export function openTrip({ state, effects, newId }: Turn, source: TripSource, startedAt: number, openedAt: number) {
   state.drivingSince = null;
@@ -26,6 +27,7 @@ export function openTrip({ state, effects, newId }: Turn, source: TripSource, st
     arrival: null,
     progress: null,
     overruledAt: openedAt,
+    doubtsMotion: false,
     fixCounts: { usable: 0, poor: 0, approximate: 0 },
   };
   effects.push({ type: 'open', tripId: state.trip.id, source, startedAt: startedAt + state.clockShiftMs });
@@ -53,14 +55,16 @@ export function closeTrip(turn: Turn, trip: OpenTrip, cause: EndCause, at: numbe
   effects.push({ type: 'close', tripId: id, ending });
 
   state.trip = null;
-  if (state.isArmed && stoppedByUser) state.awaits = 'realStop';
-  if (state.isArmed && cause === 'stalled' && state.motion?.activity === 'automotive') state.awaits = 'freshEvidence';
+  const sensesDriving = state.motion?.activity === 'automotive';
+  const hasJustMoved = trip.movedAt !== null && at - trip.movedAt < STOP_WINDOW_MS;
+  if (state.isArmed && stoppedByUser && (sensesDriving || hasJustMoved)) state.awaits = 'realStop';
+  if (state.isArmed && cause === 'stalled' && sensesDriving) state.awaits = 'freshEvidence';
 
   const { last } = trip.track.screening;
   const wasLeftMoving = cause !== 'parked' && (last?.speedMps ?? 0) > PARKING_MPS;
   const parkedAt = arrival ?? last;
   if (!parkedAt || wasLeftMoving || !state.isArmed) return forgetPlace(turn);
-  state.trail = [{ t: parkedAt.t, lat: parkedAt.lat, lon: parkedAt.lon }];
+  state.trail = [placeOf(parkedAt)];
 }
 
 export function noteMiss({ state, effects }: Turn, source: TripSource, outcome: RefusalReason | 'notConfirmed') {

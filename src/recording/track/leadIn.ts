@@ -1,5 +1,5 @@
 import type { Fix } from '@/types/sensing';
-import { metresBetween, paceBetween, placeOf, type Place } from '../geo';
+import { metresBetween, paceBetween, placeOf, secondsBetween, type Place } from '../geo';
 
 const TRAIL_MS = 15 * 60_000;
 const MAX_TRAIL_PLACES = 16;
@@ -8,7 +8,10 @@ const SAME_PLACE_M = 150;
 const MAX_LEG_M = 10_000;
 const MAX_LEG_MPS = 45;
 const WALKING_MPS = 1.7;
+const RED_LIGHT_S = 120;
 const TOWN_MPS = 10;
+/** Over a longer stretch, roads wind about the straight lines that join the places. */
+const DETOUR = { afterM: 1000, share: 0.1 };
 
 /** The places of the last 15 minutes, and the one rested at before them. */
 export function addToTrail(trail: Place[], seen: Place & { accuracyM: number | null }): Place[] {
@@ -29,10 +32,13 @@ export function joinLeadIn(trail: Place[], firstFix: Fix, noticedAt: number): Pl
   for (const place of trail.filter(({ t }) => t < firstFix.t).reverse()) {
     const next = joined[0] ?? firstFix;
     const pace = paceBetween(place, next);
-    if (metresBetween(place, next) > MAX_LEG_M || pace > MAX_LEG_MPS) break;
+    const legM = metresBetween(place, next);
+    if (legM > MAX_LEG_M || legM > MAX_LEG_MPS * secondsBetween(place, next) + MAX_COARSE_ACCURACY_M) break;
+    // Seen moments before the next place, it adds only its own error.
+    if (pace > MAX_LEG_MPS) continue;
     joined.unshift(place);
     // A leg this slow holds the wait before setting off, so nothing earlier belongs to the drive.
-    if (pace < WALKING_MPS && metresBetween(place, firstFix) > SAME_PLACE_M * 2) break;
+    if (pace < WALKING_MPS && secondsBetween(place, next) > RED_LIGHT_S) break;
   }
   const [origin, ...passed] = joined;
   if (!origin) return [];
@@ -43,5 +49,6 @@ export function joinLeadIn(trail: Place[], firstFix: Fix, noticedAt: number): Pl
 }
 
 export function leadInDistanceM(leadIn: Place[], firstFix: Place): number {
-  return leadIn.reduce((sum, place, i) => sum + metresBetween(place, leadIn[i + 1] ?? firstFix), 0);
+  const straightM = leadIn.reduce((sum, place, i) => sum + metresBetween(place, leadIn[i + 1] ?? firstFix), 0);
+  return straightM + DETOUR.share * Math.max(0, straightM - DETOUR.afterM);
 }

@@ -2,12 +2,14 @@ import type { Fix } from '@/types/sensing';
 import { metresBetween, paceBetween, secondsBetween } from '../geo';
 import { ASSUMED_ACCURACY_M, NEW_SCREENING, screenFix, type Screening } from './screening';
 
-const MIN_STRIDE_M = 30;
-const STRIDE_PER_ACCURACY = 2;
-/** While the receiver says that the car stands, it takes this many strides to prove it wrong. */
-const STANDING_STRIDES = 2.5;
+const STRIDE_PER_ACCURACY = 1.7;
+/** The less the receiver vouches for movement, the further the position has to go to prove it. */
+const MIN_STRIDE_M = { moving: 12, unknown: 30, standing: 75 };
 export const STANDING_MPS = 0.5;
-const CAR_LIKE_MPS = 3;
+/** A parked phone can report this much. */
+const DRIFT_MPS = 1.2;
+const BRISK_WALK_MPS = 2.1;
+const CAR_LIKE_MPS = 2.5;
 
 /** Distance is measured in strides much longer than a fix's error, so that jitter and drift add nothing. */
 export interface Track {
@@ -28,14 +30,14 @@ export interface TrackStep {
 export const NEW_TRACK: Track = { screening: NEW_SCREENING, mark: null, markBefore: null, stridesM: 0 };
 
 function strideFor({ accuracyM, speedMps }: Fix): number {
-  const strideM = Math.max(MIN_STRIDE_M, STRIDE_PER_ACCURACY * (accuracyM ?? ASSUMED_ACCURACY_M));
-  return speedMps !== null && speedMps < STANDING_MPS ? strideM * STANDING_STRIDES : strideM;
+  const motion = speedMps === null ? 'unknown' : speedMps < DRIFT_MPS ? 'standing' : 'moving';
+  return Math.max(MIN_STRIDE_M[motion], STRIDE_PER_ACCURACY * (accuracyM ?? ASSUMED_ACCURACY_M));
 }
 
 /** One quick stride can be a wandering fix, so the receiver's speed or the stride before has to agree. */
 function isCarLike(markBefore: Fix | null, mark: Fix, fix: Fix): boolean {
   if (paceBetween(mark, fix) < CAR_LIKE_MPS) return false;
-  if ((fix.speedMps ?? 0) >= STANDING_MPS) return (fix.speedMps ?? 0) >= CAR_LIKE_MPS * 0.75;
+  if ((fix.speedMps ?? 0) >= STANDING_MPS) return (fix.speedMps ?? 0) >= BRISK_WALK_MPS;
   if (!markBefore || metresBetween(markBefore, fix) <= metresBetween(markBefore, mark)) return false;
   return paceBetween(markBefore, mark) >= CAR_LIKE_MPS;
 }

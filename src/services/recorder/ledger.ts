@@ -30,18 +30,27 @@ function write(queries: Queries, effect: Effect): Promise<void> | undefined {
 }
 
 /** Holds effects until they are committed with the state that they led to, so a failed write loses nothing. */
-export function createLedger(database: Database) {
+export function createLedger(database: Database, stored: RecorderState) {
+  let storedJson = JSON.stringify(stored);
   let effects: Effect[] = [];
   // By time, so that a batch offered again and again takes no more room.
   const pointsByTrip = new Map<string, Map<number, TrackPoint>>();
 
-  function clear() {
+  /** Starts again from a state that needs no writing. */
+  function restart(json: string) {
+    storedJson = json;
     effects = [];
     pointsByTrip.clear();
   }
 
   return {
-    clear,
+    async erase() {
+      restart(JSON.stringify(FRESH_STATE));
+      await database.transaction(async ({ run }) => {
+        await run("DELETE FROM trips WHERE state <> 'done'", []);
+        await run('DELETE FROM recorder_state', []);
+      });
+    },
     add(effect: Effect) {
       if (effect.type !== 'point') return void effects.push(effect);
       const points = pointsByTrip.get(effect.tripId) ?? new Map<number, TrackPoint>();
@@ -49,12 +58,14 @@ export function createLedger(database: Database) {
       pointsByTrip.set(effect.tripId, points);
     },
     async commit(state: RecorderState) {
+      const json = JSON.stringify(state);
+      if (json === storedJson && effects.length === 0 && pointsByTrip.size === 0) return;
       await database.transaction(async (queries) => {
-        await queries.run('INSERT OR REPLACE INTO recorder_state VALUES (1, ?)', [JSON.stringify(state)]);
+        await queries.run('INSERT OR REPLACE INTO recorder_state VALUES (1, ?)', [json]);
         for (const effect of effects) await write(queries, effect);
         for (const [tripId, points] of pointsByTrip) await insertPoints(queries, tripId, [...points.values()]);
       });
-      clear();
+      restart(json);
     },
   };
 }

@@ -13,19 +13,15 @@ export type RecordingDevice = Pick<Device, 'clock' | 'newId' | 'openDatabase' | 
 /** Sensing is told again this often even when nothing changed, since a level that is not renewed lapses. */
 const RENEW_MS = 10_000;
 
-function newsOf(effects: Effect[]): RecorderNews[] {
-  return effects.flatMap((effect): RecorderNews[] => {
-    if (effect.type === 'miss' && effect.outcome !== 'notConfirmed') {
-      return [{ type: 'startRefused', source: effect.source, reason: effect.outcome }];
-    }
-    return [];
-  });
+function refusalOf(effect: Effect): RecorderNews[] {
+  if (effect.type !== 'miss' || effect.outcome === 'notConfirmed') return [];
+  return [{ type: 'startRefused', source: effect.source, reason: effect.outcome }];
 }
 
 /** Feeds events to the recorder, commits what follows and steers the sensors. Callers take turns. */
 export async function openRunner(device: RecordingDevice, database: Database) {
-  const ledger = createLedger(database);
   let state = await loadState(database);
+  const ledger = createLedger(database, state);
   let mayHaveClosedTrips = true;
   let steered = { to: '', at: 0 };
   const status = createObservable<RecorderStatus>({ live: liveTripOf(state), isStorageFailing: false });
@@ -34,7 +30,7 @@ export async function openRunner(device: RecordingDevice, database: Database) {
     return events.flatMap((event) => {
       const next = step(state, event, device.newId);
       state = next.state;
-      next.effects.forEach(ledger.add);
+      next.effects.forEach((effect) => ledger.add(effect));
       mayHaveClosedTrips ||= next.effects.some(({ type }) => type === 'close');
       return next.effects;
     });
@@ -81,20 +77,16 @@ export async function openRunner(device: RecordingDevice, database: Database) {
 
     const isSaved = saved !== null && savedAgain !== null;
     publish(!isSaved);
-    const news = [...(saved ?? []), ...(savedAgain ?? []), ...newsOf(all)];
+    const news = [...(saved ?? []), ...(savedAgain ?? []), ...all.flatMap(refusalOf)];
     if (state.trip && state.trip.id !== tripBefore) news.push({ type: 'started', tripId: state.trip.id });
     return { news, isSaved };
   }
 
   async function erase() {
     state = FRESH_STATE;
-    ledger.clear();
     publish(false);
     await steer(false);
-    await database.transaction(async (queries) => {
-      await queries.run("DELETE FROM trips WHERE state <> 'done'", []);
-      await queries.run('DELETE FROM recorder_state', []);
-    });
+    await ledger.erase();
   }
 
   return { status, state: () => state, run, erase };

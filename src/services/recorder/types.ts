@@ -1,5 +1,5 @@
 import type { CommandSource, RecordingMode } from '@/types/sensing';
-import type { DiscardReason, TripSource } from '@/types/trip';
+import type { DiscardReason, RefusalReason, TripSource } from '@/types/trip';
 import type { Observable, Unsubscribe } from '@/utils/observable';
 
 /** What the mode and the permissions allow right now. */
@@ -28,10 +28,9 @@ export type RecorderNews =
   | { type: 'started'; tripId: string }
   | { type: 'finished'; tripId: string }
   | { type: 'discarded'; reason: DiscardReason; stoppedByUser: boolean }
-  | { type: 'startRefused'; source: TripSource; reason: 'notPermitted' | 'needsForeground' };
+  | { type: 'startRefused'; source: TripSource; reason: RefusalReason };
 
-export type AttemptOutcome =
-  'kept' | 'keptAsPassenger' | DiscardReason | 'notConfirmed' | 'notPermitted' | 'needsForeground';
+export type AttemptOutcome = 'kept' | 'keptAsPassenger' | DiscardReason | 'notConfirmed' | RefusalReason;
 
 /** Holds no place and no speed. */
 export interface RecorderHealth {

@@ -8,7 +8,7 @@ const AFTERMATH_MS = 30 * 60_000;
 export async function replay(events: LogEvent[], mode: RecordingMode) {
   const rig = await createRig(mode, events[0]?.t ?? 0);
   await rig.play(events);
-  await rig.waitUntil(rig.phone.now + AFTERMATH_MS);
+  await rig.phone.advance(AFTERMATH_MS);
 
   const { trips: store, recorder } = rig.app();
   const finished = (await store.list({ limit: Number.MAX_SAFE_INTEGER })).reverse();
