@@ -17,7 +17,12 @@ export default function CarConnectScreen() {
       {settings.mode === 'carconnect' ? (
         <ReadinessBanner />
       ) : (
-        <Banner icon={MODE_ICONS.carconnect} title={text.otherMode.title} action={switchMode} />
+        <Banner
+          icon={MODE_ICONS.carconnect}
+          title={text.otherMode.title}
+          help={text.otherMode.help}
+          action={switchMode}
+        />
       )}
       {platform === 'ios' ? <ShortcutsSetUp /> : <BluetoothSetUp />}
       <Banner icon="finger-print-outline" {...text.limit} />

@@ -14,7 +14,7 @@ export function explainFault(
   const text = words.recording.requirements[requirement];
   const effect = requirement === 'motion' && stake === 'comfort' ? words.recording.optionalMotion : text.effect;
   if (remedy.type === 'prompt') return effect;
-  return `${effect} ${'where' in text ? text.where : text[platform]}`;
+  return `${effect}\n${'where' in text ? text.where : text[platform]}`;
 }
 
 export function verdictOf({ canRecord, fault }: Readiness) {

@@ -32,12 +32,12 @@ export function useSignUp() {
   return {
     handle,
     handleError: shownFault && words.onboarding.handle[shownFault],
-    changeHandle(typed: string) {
+    changeHandle: (typed: string) => {
       setHandle(typed);
       creation.reset();
     },
     checkHandle,
-    create() {
+    create: () => {
       if (checkHandle() && !creation.isPending) creation.mutate();
     },
     isCreating: creation.isPending,

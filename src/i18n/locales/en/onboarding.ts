@@ -6,7 +6,7 @@ export const onboarding = {
   progress: (step: number, steps: number) => `Step ${step} of ${steps}`,
   handle: {
     label: 'Handle',
-    help: 'What other drivers see. 3 to 20 letters, digits or underscores.',
+    help: 'Your public name: 3–20 letters, digits or _',
     tooShort: 'A handle has at least 3 characters.',
     tooLong: 'A handle has at most 20 characters.',
     badCharacters: 'Use only the letters A to Z, digits and underscores.',

@@ -139,7 +139,11 @@ export const recording = {
     title: 'Car-connect',
     link: 'Car-connect and controls',
     linkHelp: 'Start and stop without finding the app',
-    otherMode: { title: 'Car-connect is not your mode', action: 'Use Car-connect' },
+    otherMode: {
+      title: 'Car-connect is not your mode',
+      help: 'A car that you set up here still starts and stops trips.',
+      action: 'Use Car-connect',
+    },
     limit: {
       title: 'Starting may need one tap',
       help: 'With “While Using” location, a trip cannot always begin in the background. The app then opens, or shows “Tap to start”. Tap it before you set off. Stopping always works.',

@@ -45,7 +45,7 @@ export const recording: Dictionary['recording'] = {
       android: '検知にはGoogle Play開発者サービスが必要です。「手動」と「車と連携」は使えます。',
     },
     always: {
-      name: '位置情報の「常に許可」',
+      name: '常に許可',
       fault: '位置情報が「常に許可」ではありません',
       effect: '記録は自動で始まりません。開始ボタンでは記録できます。',
       ios: '設定の「位置情報」で「常に」を選んでください。',
@@ -112,7 +112,7 @@ export const recording: Dictionary['recording'] = {
   refusedByPhone: '端末が位置情報の利用を拒否しました',
   health: {
     title: '記録の状態',
-    verdicts: { ready: '記録できます', limited: '今は手動で開始してください', blocked: '記録を開始できません' },
+    verdicts: { ready: '記録できます', limited: '今は手動での開始のみ', blocked: '記録を開始できません' },
     needs: 'このモードに必要なもの',
     states: { met: 'OK', missing: '必要', optional: '任意', waiting: '保留' },
     sensors: '最後の受信',
@@ -135,9 +135,13 @@ export const recording: Dictionary['recording'] = {
   },
   carConnect: {
     title: '車と連携',
-    link: '車との連携とコントロール',
+    link: '車との連携・操作',
     linkHelp: 'アプリを探さずに開始・終了',
-    otherMode: { title: '現在は別のモードです', action: '「車と連携」にする' },
+    otherMode: {
+      title: '現在は別のモードです',
+      help: 'ここで設定した車は、どのモードでも記録を開始・終了します。',
+      action: '「車と連携」にする',
+    },
     limit: {
       title: '開始にタップが必要なことがあります',
       help: '位置情報が「使用中のみ」の場合、バックグラウンドでは記録を始められないことがあります。そのときはアプリが開くか、「タップして開始」が届きます。出発前にタップしてください。終了はいつでもできます。',
