@@ -78,10 +78,14 @@ test('Premium is bought, used and lapses, and no drive is lost', async ({ page }
   await expect(rows(page)).toHaveCount(1);
 });
 
-test('a swipe asks before it deletes a drive', async ({ page }) => {
+test('a tap opens a drive, and a swipe asks before deleting it', async ({ page }) => {
   await onboard(page);
   await drive(page, 0);
   await openTab(page, 'Drives');
+  await rows(page).click();
+  await expect(page).toHaveURL(/drive\//);
+  await press(page, 'Back');
+
   await rows(page).hover({ position: { x: 250, y: 40 } });
   const { x, y } = (await rows(page).boundingBox())!;
   await page.mouse.down();

@@ -9,6 +9,9 @@ import StatsScreen from '../../../app/(main)/stats';
 import WeeklyRecapScreen from '../../../app/(main)/weekly-recap';
 import { openDriverApp } from './testing/openDriverApp';
 
+// The swipe rows capture the pointer, which jsdom cannot.
+Object.assign(Element.prototype, { setPointerCapture() {}, releasePointerCapture() {} });
+
 const press = async (name: string | RegExp) => userEvent.click(await screen.findByRole('button', { name }));
 
 it('hides older drives on the free tier, shows them with Premium, and hides them at the lapse', async () => {
