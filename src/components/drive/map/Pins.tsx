@@ -27,7 +27,14 @@ export function EndPin({ end }: { end: 'start' | 'end' }) {
 }
 
 const styles = StyleSheet.create({
-  pin: { padding: space.xs / 2, borderWidth: 2, borderRadius: corner.pill },
-  focused: { padding: space.xs + space.xs / 2 },
+  pin: {
+    width: space.lg,
+    height: space.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: corner.pill,
+  },
+  focused: { width: space.xl, height: space.xl, borderWidth: 2 },
   end: { width: space.md, height: space.md, borderWidth: 3 },
 });

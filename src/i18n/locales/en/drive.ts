@@ -12,7 +12,7 @@ export const drive = {
     clean: 'A clean drive. Nothing cost a point.',
     noSignal: 'There was too little signal to score this drive. Its distance still counts.',
     noSignalPassenger: 'There was too little signal to score this drive.',
-    forgiven: 'Nearly clean. Over this distance, nothing cost a whole point.',
+    forgiven: 'Nearly clean. Nothing came to a whole point.',
     harshBrake: 'Harsh braking cost you the most.',
     harshAccel: 'Harsh acceleration cost you the most.',
     speeding: 'Time over the estimated limit cost you the most.',

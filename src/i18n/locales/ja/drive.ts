@@ -12,7 +12,7 @@ export const drive: Dictionary['drive'] = {
     clean: '減点のない、なめらかなドライブでした。',
     noSignal: '電波が足りず、採点できませんでした。距離は加算されます。',
     noSignalPassenger: '電波が足りず、採点できませんでした。',
-    forgiven: 'ほぼ完璧です。距離の補正で、減点は1点未満になりました。',
+    forgiven: 'ほぼ完璧です。減点は1点に届きませんでした。',
     harshBrake: 'いちばんの減点は急ブレーキでした。',
     harshAccel: 'いちばんの減点は急加速でした。',
     speeding: 'いちばんの減点は推定制限の超過でした。',
