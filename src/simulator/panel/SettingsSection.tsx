@@ -25,13 +25,13 @@ export function SettingsSection() {
     <>
       <Segments
         label={words.platform.label}
-        segments={segmentsOf(['ios', 'android'], words.platform)}
+        segments={segmentsOf(['ios', 'android'] as const, words.platform)}
         value={system.platform}
         onChange={(platform) => change({ platform })}
       />
       <Segments
         label={words.location.label}
-        segments={segmentsOf(['notAsked', 'never', 'whileUsing', 'always'], words.location)}
+        segments={segmentsOf(['notAsked', 'never', 'whileUsing', 'always'] as const, words.location)}
         value={system.location === 'once' ? 'whileUsing' : system.location}
         onChange={(location) => change({ location })}
       />

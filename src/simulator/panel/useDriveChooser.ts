@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useObservable } from '@/hooks/useObservable';
 import { buildDrive, SAMPLE_LEGS, type SampleName } from '../drives';
 import { checkLogSize, readDriveLog } from '../logs/readDriveLog';
-import type { LogEvent } from '../logs/types';
+import type { PlayableEvent } from '../preview/player';
 import { usePreview } from './usePreview';
 
 export const MOST_DAYS_AGO = 365;
@@ -37,7 +37,7 @@ export function useDriveChooser(showPanel: (isShown: boolean) => void) {
   const [played, setPlayed] = useState(0);
   const daysAgo = parseDaysAgo(daysText);
 
-  async function play(log: LogEvent[]) {
+  async function play(log: PlayableEvent[]) {
     if (daysAgo === null) return showPanel(true);
     setFileError(null);
     showPanel(false);

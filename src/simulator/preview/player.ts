@@ -10,6 +10,8 @@ const SETTLE_MS = 6 * 60_000;
 const WATCH_FOR_MS = 8000;
 const FRAME_MS = 50;
 
+export type PlayableEvent = LogEvent | SensedEvent;
+
 export interface PlayOptions {
   /** The log ends this many days before now. */
   daysAgo: number;
@@ -23,7 +25,7 @@ export type Playback =
   | { state: 'played'; gps: 'neverOn' | 'wentOff' | 'stillOn' };
 
 /** A page cannot die and play on, so a `kill` only silences the phone for its span. */
-function sensedPart(log: readonly LogEvent[]): SensedEvent[] {
+function sensedPart(log: readonly PlayableEvent[]): SensedEvent[] {
   let deadUntil = -Infinity;
   return log.flatMap((event) => {
     if (event.type !== 'kill') return event.t < deadUntil ? [] : [event];
@@ -66,7 +68,7 @@ export function createPlayer(phone: SimulatedPhone) {
     return wasGpsOn;
   }
 
-  async function play(log: readonly LogEvent[], { daysAgo, isInstant }: PlayOptions) {
+  async function play(log: readonly PlayableEvent[], { daysAgo, isInstant }: PlayOptions) {
     const events = sensedPart(log);
     const [first, last] = [events[0], events.at(-1)];
     if (!first || !last || playback.get().state === 'playing') return;
