@@ -80,9 +80,8 @@ describe('every route', () => {
     expect(await ownersRows()).toEqual(before);
   });
 
-  const withBodies = [...ROUTES, ['POST', '/accounts', { handle: 'valid', signUpKey: anyId }] as const].filter(
-    ([, , body]) => body,
-  );
+  const signUp: (typeof ROUTES)[number] = ['POST', '/accounts', { handle: 'valid', signUpKey: anyId }];
+  const withBodies = [...ROUTES, signUp].filter(([, , body]) => body);
 
   it.each(withBodies)('%s %s refuses a malformed body and changes nothing', async (method, path, valid) => {
     const driver = await world.signUp();

@@ -1,9 +1,8 @@
 import type { Writable } from 'node:stream';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { authenticate } from './accounts/driver';
 import { accountRoutes, signUpRoutes } from './accounts/routes';
 import type { Context, Feature } from './context';
@@ -12,7 +11,8 @@ import { healthRoutes } from './http/health';
 import { MAX_JSON_BYTES, rateLimits } from './http/limits';
 import { describeApi } from './http/openApi';
 import { Refusal, sendError } from './http/refusal';
-import { securityHeaders } from './http/securityHeaders';
+import { serializeReplies } from './http/replies';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { invitePageRoutes, inviteRoutes } from './invites/routes';
 import { leagueRoutes } from './leagues/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -70,14 +70,13 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeReplies);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'No such route')));
   app.decorateRequest('driver');
-  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.addHook('onRequest', addSecurityHeaders);
   acceptEmptyJson(app);
 
-  await app.register(helmet, securityHeaders);
   if (corsOrigins.length > 0) {
     const methods = ['GET', 'POST', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: corsOrigins, methods, exposedHeaders: 'retry-after' });

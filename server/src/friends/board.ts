@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type ScoreTotals,
 } from '@driving-tracker/contract';
-import { unknownToken } from '../accounts/driver';
+import { unknownToken, type Driver } from '../accounts/driver';
 import type { Queryable } from '../database/database';
 import { photoUrl } from '../photos/photoUrl';
 import { countOn } from '../streaks/streak';
@@ -49,11 +49,7 @@ function toFriend(row: FriendRow, now: number): Friend {
 }
 
 /** Everyone's totals are for the caller's week, so that they compare. A streak runs on its owner's clock. */
-export async function readFriendsBoard(
-  db: Queryable,
-  caller: { id: string; utcOffsetMin: number },
-  now: number,
-): Promise<FriendsBoard> {
+export async function readFriendsBoard(db: Queryable, caller: Driver, now: number): Promise<FriendsBoard> {
   const values = [caller.id, weekAt(now, caller.utcOffsetMin), new Date(now - IDLE_AFTER_MS)];
   const circle = (await db.query<FriendRow>(READ_BOARD, values)).map((row) => toFriend(row, now));
   const me = circle.find(({ userId }) => userId === caller.id);

@@ -1,9 +1,10 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
 const OWN = "'self'";
 
 /** Pages may reach no other origin. Requests are not upgraded, since the preview runs on plain HTTP. */
-export const securityHeaders: FastifyHelmetOptions = {
+const setHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -22,4 +23,10 @@ export const securityHeaders: FastifyHelmetOptions = {
       frameAncestors: [OWN],
     },
   },
+});
+
+/** Helmet is used directly, because its Fastify plugin builds the policy again for every request. */
+export const addSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
+  reply.header('cache-control', 'no-store');
+  setHeaders(request.raw, reply.raw, () => done());
 };

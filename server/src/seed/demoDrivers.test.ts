@@ -7,7 +7,7 @@ const world = useWorld();
 const call: Call = async (method, url, token, body) => {
   const reply = await world.app.inject({ method, url, body, headers: { authorization: `Bearer ${token}` } });
   expect(reply.statusCode, reply.body).toBeLessThan(300);
-  return reply.body ? reply.json() : undefined;
+  return JSON.parse(reply.body || 'null');
 };
 
 it("fills a new driver's league and offers friends", async () => {
