@@ -36,6 +36,16 @@ test('a saved table is shown with its age when the server is out of reach', asyn
   await waitFor(() => expect(screen.queryByText(/Updated/)).toBeNull());
 });
 
+test('a summary that lands while the table is first loading is not missed', async () => {
+  const { server, services, addTrip } = await openSignedUpApp();
+  const league = vi.spyOn(server, 'league').mockReturnValueOnce(new Promise(() => {}));
+  renderApp(<LeagueScreen />, services);
+  await waitFor(() => expect(league).toHaveBeenCalled());
+  await addTrip();
+  await act(services.sync.flush);
+  expect(await screen.findByTestId('my-row')).toHaveTextContent('8.0 km');
+});
+
 test('a suspension gives its reason', async () => {
   const { server, services } = await seated();
   server.league = () => Promise.reject(new ApiError('suspended', 'Rude handle'));

@@ -20,11 +20,17 @@ interface Parts extends SyncSources {
 export async function openSocial({ queryClient, erasePhone, standInApi, ...sources }: Parts) {
   const { device, settings, trips } = sources;
   const pendingInvite = await openStoredValue(device.keyValue, 'friends.pendingInvite', z.string().nullable(), null);
-  const refreshBoards = () => queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });
+  const serverQueries = { queryKey: [SERVER_QUERIES] };
+
+  async function refreshBoards() {
+    // Invalidating alone would accept a board's first reply, though it was asked for before the change.
+    await queryClient.cancelQueries(serverQueries);
+    await queryClient.invalidateQueries(serverQueries);
+  }
 
   async function forgetServer() {
     await Promise.all([sync.reset(), ...Object.values(boards).map((board) => board.reset())]);
-    queryClient.removeQueries({ queryKey: [SERVER_QUERIES] });
+    queryClient.removeQueries(serverQueries);
   }
 
   const { account, api, resume, stop } = await openAccount({
