@@ -27,7 +27,8 @@ const shared: DriveSensingModule = {
 };
 
 export function fakeNativeSide(): NativeSide {
-  if (os.platform === 'ios') return { platform: 'ios', module: { ...shared, addListener: () => {} } };
+  if (os.platform === 'ios')
+    return { platform: 'ios', module: { ...shared, addListener: (_event, listener) => (os.onJournal = listener) } };
   return {
     platform: 'android',
     module: {

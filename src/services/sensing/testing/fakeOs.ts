@@ -28,6 +28,7 @@ const freshOs = (platform: PhonePlatform) => ({
   parkedAt: null as [number, number] | null,
   journal: [] as JournalEntry[],
   lastJournalId: 0,
+  onJournal: () => {},
   car: null as { address: string; name: string } | null,
 });
 
