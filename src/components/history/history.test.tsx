@@ -10,7 +10,11 @@ import WeeklyRecapScreen from '../../../app/(main)/weekly-recap';
 import { openDriverApp } from './testing/openDriverApp';
 
 // The swipe rows capture the pointer, which jsdom cannot.
-Object.assign(Element.prototype, { setPointerCapture() {}, releasePointerCapture() {} });
+Object.assign(Element.prototype, {
+  setPointerCapture() {},
+  releasePointerCapture() {},
+  hasPointerCapture: () => false,
+});
 
 const press = async (name: string | RegExp) => userEvent.click(await screen.findByRole('button', { name }));
 
