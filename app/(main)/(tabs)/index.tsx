@@ -31,7 +31,7 @@ export default function HomeScreen() {
       {live && <LivePanel trip={live} />}
       <ReadinessBanner />
       <WeekCard />
-      <ModeRow />
+      <ModeRow isRecording={live !== null} />
       <LeaguePositionCard />
       <WeeklyRecapLink />
     </Screen>

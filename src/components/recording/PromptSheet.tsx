@@ -3,13 +3,13 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import type { RemedyControl } from '@/hooks/recording/useRemedy';
 import { PermissionWhy } from './PermissionWhy';
 
-export function PromptSheet({ remedy: { explaining, dismiss, ask, isAsking } }: { remedy: RemedyControl }) {
+export function PromptSheet({ remedy: { explaining, dismiss, ask } }: { remedy: RemedyControl }) {
   const { words } = useAppearance();
   if (!explaining) return null;
   return (
     <Sheet isOpen title={words.recording.why[explaining].title} onClose={dismiss}>
       <PermissionWhy kind={explaining} />
-      <Button label={words.common.continue} busy={isAsking} onPress={() => ask(explaining)} />
+      <Button label={words.common.continue} onPress={() => ask(explaining)} />
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showToast } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
@@ -15,11 +14,11 @@ export function useRemedy() {
   const [explaining, setExplaining] = useState<PermissionKind | null>(null);
   const onError = () => showToast(words.recording.remedyFailed, 'bad');
   const dismiss = () => setExplaining(null);
-  const asking = useMutation({
-    mutationFn: (kind: PermissionKind) => readiness.ask(kind),
-    onError,
-    onSettled: dismiss,
-  });
+
+  function ask(kind: PermissionKind) {
+    dismiss();
+    readiness.ask(kind).catch(onError);
+  }
 
   function apply(remedy: Remedy) {
     if (remedy.type === 'prompt') return setExplaining(remedy.kind);
@@ -27,7 +26,7 @@ export function useRemedy() {
     device.permissions.openSettings(remedy.page).catch(onError);
   }
 
-  return { apply, explaining, dismiss, ask: asking.mutate, isAsking: asking.isPending };
+  return { apply, explaining, dismiss, ask };
 }
 
 export type RemedyControl = ReturnType<typeof useRemedy>;
