@@ -67,6 +67,10 @@ export async function openSocial({ queryClient, erasePhone, standInApi, ...sourc
     /** The code of an invite link that was opened before onboarding. */
     pendingInvite,
     /** Stops every retry, as a killed app would. */
-    disconnect: () => [sync.stop, stop, stopWatching].forEach((end) => end()),
+    disconnect: () => {
+      sync.stop();
+      stop();
+      stopWatching();
+    },
   };
 }

@@ -20,6 +20,6 @@ export async function openPresence({ keyValue, settings, recorder, api }: Parts)
       if (settings.get().statusSharing) await status.tell(recorder.status.get().live ? 'driving' : 'parked');
     },
     /** Makes the status due again, even if it is the one last sent. */
-    reset: status.reset,
+    reset: () => status.reset(),
   };
 }
