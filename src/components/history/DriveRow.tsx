@@ -1,5 +1,6 @@
 import { localDateAt, type LocalDate } from '@driving-tracker/contract';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScoreRing } from '@/components/drive/ScoreRing';
 import { TripActionSheet } from '@/components/drive/TripActionSheet';
@@ -22,15 +23,17 @@ export function DriveRow({ trip, today, isEditing }: Props) {
   const { history } = words;
   const router = useRouter();
   const { setPassenger, askToDelete, question } = useTripActions(trip);
+  // In a browser, letting go of a dragged row also clicks whatever is under the mouse.
+  const [isMoving, setIsMoving] = useState(false);
   const year = localDateAt(trip.endedAt, trip.utcOffsetMin).slice(0, 4);
   const dayAndTime = `${formats.day(trip.endedAt)} · ${formats.time(trip.endedAt)}`;
   const when = today.startsWith(year) ? dayAndTime : `${year} · ${dayAndTime}`;
 
   return (
     <>
-      <SwipeToDelete onSwiped={askToDelete}>
+      <SwipeToDelete onSwiped={askToDelete} onMoving={setIsMoving}>
         <View testID="drive-row" style={[styles.row, { backgroundColor: palette.page, borderColor: palette.line }]}>
-          <Tap style={styles.summary} onPress={() => router.push(`/drive/${trip.id}`)}>
+          <Tap style={styles.summary} onPress={() => !isMoving && router.push(`/drive/${trip.id}`)}>
             <ScoreRing score={trip.score} size={space.xxl} />
             <View style={styles.words}>
               <Wrap gap="sm">
@@ -51,7 +54,7 @@ export function DriveRow({ trip, today, isEditing }: Props) {
               aria-checked={trip.isPassenger}
               aria-label={history.passengerSwitch(when)}
               style={styles.passenger}
-              onPress={() => setPassenger(!trip.isPassenger)}
+              onPress={() => !isMoving && setPassenger(!trip.isPassenger)}
             >
               <Icon
                 name={trip.isPassenger ? 'checkbox' : 'square-outline'}

@@ -5,8 +5,15 @@ import { Icon } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { space } from '@/theme';
 
+interface Props {
+  onSwiped: () => void;
+  /** True from the start of a drag until the row is back at rest. */
+  onMoving: (isMoving: boolean) => void;
+  children: ReactNode;
+}
+
 /** The row springs back at once, so a recycled row is never left open on another drive. */
-export function SwipeToDelete({ onSwiped, children }: { onSwiped: () => void; children: ReactNode }) {
+export function SwipeToDelete({ onSwiped, onMoving, children }: Props) {
   const { palette } = useAppearance();
   const row = useRef<SwipeableMethods>(null);
 
@@ -19,6 +26,8 @@ export function SwipeToDelete({ onSwiped, children }: { onSwiped: () => void; ch
     <Swipeable
       ref={row}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onMoving(true)}
+      onSwipeableClose={() => onMoving(false)}
       onSwipeableWillOpen={springBack}
       renderRightActions={() => (
         <View style={[styles.behind, { backgroundColor: palette.badFill }]}>
