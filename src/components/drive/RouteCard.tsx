@@ -5,6 +5,7 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import type { Drive } from '@/hooks/drive/useDrive';
 import { space } from '@/theme';
 import type { DriveEvent, RoutePoint } from '@/types/trip';
+import { estimatedLengthM } from './map/geometry';
 import { EndPin } from './map/Pins';
 import { RouteMap } from './map/RouteMap';
 
@@ -39,6 +40,7 @@ export function RouteCard({ drive: { trip, route, events }, focus }: Props) {
       </Card>
     );
   }
+  const estimatedM = estimatedLengthM(route);
   const label = focus ? map.showing(`${eventWords[focus.event.type]}, ${formats.time(focus.event.t)}`) : map.label;
   return (
     <Card style={styles.card}>
@@ -53,8 +55,8 @@ export function RouteCard({ drive: { trip, route, events }, focus }: Props) {
         <Key label={`${map.end} ${formats.time(trip.endedAt)}`}>
           <EndPin end="end" />
         </Key>
-        {route.slice(1).some((point) => point.isEstimated) && (
-          <Key label={trip.estimatedM > 0 ? map.estimated(formats.distance(trip.estimatedM)) : map.estimatedUnmeasured}>
+        {estimatedM > 0 && (
+          <Key label={map.estimated(formats.distance(estimatedM))}>
             <Icon name="ellipsis-horizontal" size="sm" />
           </Key>
         )}

@@ -77,9 +77,9 @@ test('the detail lists events in order, shows a tapped one on the map, and gives
   expect(screen.queryByTestId('focused-pin')).toBeNull();
 });
 
-test('an estimated stretch is labelled', async () => {
+test('the dashed stretch is labelled with its own length', async () => {
   const points = [false, true, false].map((isEstimated, i) => ({ t: i, lat: i / 100, lon: 0, isEstimated }));
-  show(DetailScreen, await seed({ points, estimatedM: 1100 }));
+  show(DetailScreen, await seed({ points }));
   expect(await screen.findByText('1.1 km estimated, not scored')).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { metresBetween } from '@/recording/geo';
 import type { Position } from '@/types/sensing';
 import type { DriveEvent, RoutePoint } from '@/types/trip';
 import { MAP_PADDING, type RouteMapProps } from './types';
@@ -22,6 +23,14 @@ export function stretchesOf(route: readonly RoutePoint[]): Stretch[] {
     else stretches.push({ isEstimated: point.isEstimated, points: [previous, point] });
   });
   return stretches;
+}
+
+/** The length of the dashed part: the estimated start, and tunnels. */
+export function estimatedLengthM(route: readonly RoutePoint[]): number {
+  return route.reduce(
+    (sum, point, i) => sum + (point.isEstimated ? metresBetween(route[i - 1] ?? point, point) : 0),
+    0,
+  );
 }
 
 /** Degrees east from `origin`, the short way round, so that a route over the date line stays whole. */

@@ -46,7 +46,6 @@ export const drive = {
     end: 'End',
     empty: 'No route was recorded.',
     estimated: (distance: string) => `${distance} estimated, not scored`,
-    estimatedUnmeasured: 'Estimated, not scored',
   },
   passenger: {
     label: 'I was a passenger',

@@ -46,7 +46,6 @@ export const drive: Dictionary['drive'] = {
     end: '到着',
     empty: 'ルートは記録されていません。',
     estimated: (distance) => `推定区間 ${distance}（採点対象外）`,
-    estimatedUnmeasured: '推定区間（採点対象外）',
   },
   passenger: {
     label: '同乗者でした',
