@@ -63,10 +63,11 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  stage: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  stage: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
     flexShrink: 1,
     borderWidth: 1,
     borderTopLeftRadius: corner.sheet,
