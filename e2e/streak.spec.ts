@@ -14,9 +14,16 @@ async function addEarlierDrive(page: Page, date: string, distanceM: number) {
 
 test('acceptance 3: a passenger trip leaves the league and the streak', async ({ page, travelTo }) => {
   await travelTo('2027-03-03T12:00:00Z');
-  await onboard(page);
+  await onboard(page, { mode: 'Manual' });
   await addEarlierDrive(page, '2027-03-02', 28_000);
-  await playEvents(page, buildDrive({ startAt: Date.UTC(2027, 2, 3), legs: [cruise(72, 600), stop(25)] }).events);
+  // Started by hand, so that all 12 km are measured and none estimated.
+  const startAt = Date.UTC(2027, 2, 3);
+  const { events, endedAt } = buildDrive({ startAt, legs: [cruise(72, 600), stop(25)] });
+  await playEvents(page, [
+    { type: 'command', t: startAt, command: 'start', source: 'manual' },
+    ...events.filter(({ type }) => type === 'fix'),
+    { type: 'command', t: endedAt, command: 'stop', source: 'manual' },
+  ]);
   await expect(page).toHaveURL(/recap/);
   const recap = new URL(page.url()).pathname;
   await expect(shown(page, 'streak')).toHaveText('2 days');

@@ -61,7 +61,10 @@ export function recordTraffic(page: Page): () => Promise<Exchange[]> {
         reply: response?.status() === 204 ? null : await response?.json(),
       };
     };
-    exchanges.push(read());
+    const exchange = read();
+    // A call still in flight when the test ends is no failure. One that the test reads still rejects there.
+    exchange.catch(() => undefined);
+    exchanges.push(exchange);
   });
   return () => Promise.all(exchanges);
 }
