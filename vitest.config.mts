@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { reactNativeWeb } from './src/testing/reactNativeWeb.mts';
 
@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     projects: [
       {
-        resolve: { alias: { '@': new URL('./src', import.meta.url).pathname } },
+        resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
         test: { name: 'logic', include: ['{src,contract,scripts,plugins,modules}/**/*.test.ts'], testTimeout: 60_000 },
       },
       {
@@ -22,7 +22,8 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      ...['server/vitest.config.ts', 'admin/vite.config.ts'].filter(existsSync),
+      'server/vitest.config.ts',
+      'admin/vite.config.ts',
     ],
   },
 });

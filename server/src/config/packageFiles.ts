@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, URL } from 'node:url';
 
 // The bundle (dist/bin/) lies as deep in the package as this file, so one relative path serves both.
 const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
