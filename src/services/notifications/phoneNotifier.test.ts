@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { os, resetOs } from '../sensing/testing/fakeOs';
 import { phoneNotifier } from './phoneNotifier';
-import { tapNotice } from './testing/fakeNotifications';
+import { openWithPushExtras, tapNotice } from './testing/fakeNotifications';
 
 vi.mock('expo-notifications', () => import('./testing/fakeNotifications'));
 vi.mock('react-native', () => import('../sensing/testing/fakeReactNative'));
@@ -32,5 +32,13 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     tapNotice('permissionLost');
     unsubscribe();
     expect(heard).toEqual(['tapToStart', 'permissionLost']);
+  });
+
+  it('does not take a launch by another app for a tap', () => {
+    const heard: string[] = [];
+    const unsubscribe = phoneNotifier.onTap((kind) => heard.push(kind));
+    openWithPushExtras('tapToStart');
+    unsubscribe();
+    expect(heard).toEqual([]);
   });
 });

@@ -8,6 +8,10 @@ const CHANNEL_ID = 'notices';
 const isNoticeKind = (identifier: string): identifier is NoticeKind =>
   identifier === 'permissionLost' || identifier === 'tapToStart';
 
+// Ours are all local. On Android, any app can open ours with extras that Expo reports as a tap on a push.
+const isPush = ({ trigger }: Notifications.NotificationRequest) =>
+  trigger !== null && 'type' in trigger && trigger.type === 'push';
+
 export async function ensureNoticeChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const importance = Notifications.AndroidImportance.HIGH;
@@ -24,11 +28,11 @@ export const phoneNotifier: Notifier = {
   dismiss: (kind) => Notifications.dismissNotificationAsync(kind),
   onTap(listener) {
     function report(response: Notifications.NotificationResponse | null) {
-      const identifier = response?.notification.request.identifier;
-      if (identifier === undefined || !isNoticeKind(identifier)) return;
+      const request = response?.notification.request;
+      if (!request || isPush(request) || !isNoticeKind(request.identifier)) return;
       // Otherwise the next listener would hear the same tap again.
       Notifications.clearLastNotificationResponse();
-      listener(identifier);
+      listener(request.identifier);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     report(Notifications.getLastNotificationResponse());

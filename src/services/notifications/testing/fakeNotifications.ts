@@ -1,7 +1,10 @@
 import { createEmitter } from '@/utils/observable';
 import { os } from '../../sensing/testing/fakeOs';
 
-const responseTo = (identifier: string) => ({ notification: { request: { identifier } } });
+const localTrigger = () => (os.platform === 'android' ? { type: 'channel' } : null);
+const responseTo = (identifier: string, trigger = localTrigger()) => ({
+  notification: { request: { identifier, trigger } },
+});
 const taps = createEmitter<ReturnType<typeof responseTo>>();
 
 export const AndroidImportance = { HIGH: 6 };
@@ -32,3 +35,6 @@ export function tapNotice(identifier: string) {
   os.lastTapped = identifier;
   taps.emit(responseTo(identifier));
 }
+
+/** What Expo reports when another app opens ours with a `google.message_id` extra. */
+export const openWithPushExtras = (messageId: string) => taps.emit(responseTo(messageId, { type: 'push' }));
