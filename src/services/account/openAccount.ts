@@ -104,6 +104,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     await identity.reset();
     await erasePhone();
     await keychain.token.clear();
+    await keychain.signUpKey.clear();
     await isErasing.reset();
     void deletions.run();
   }

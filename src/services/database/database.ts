@@ -34,5 +34,7 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
     run: (sql, params) => inTurn(() => connection.run(sql, params)),
     all: (sql, params) => inTurn(() => connection.all(sql, params)),
     transaction: (work) => inTurn(() => atomically(connection, () => work(connection))),
+    // On a full disk this can fail, and the next one catches up.
+    scrub: () => inTurn(() => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined),
   };
 }

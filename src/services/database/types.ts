@@ -13,4 +13,6 @@ export type Queries = Pick<SqlConnection, 'run' | 'all'>;
 export interface Database extends Queries {
   /** All or nothing. Inside `work`, use only the queries that it is given. */
   transaction: <T>(work: (queries: Queries) => Promise<T>) => Promise<T>;
+  /** Deleted rows stay readable in the file and its log until this is called. Never rejects. */
+  scrub: () => Promise<void>;
 }

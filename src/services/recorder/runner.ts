@@ -42,6 +42,7 @@ export async function openRunner(device: RecordingDevice, database: Database) {
       await ledger.commit(state);
       const news = mayHaveClosedTrips ? await finishTrips(database, device.clock) : [];
       mayHaveClosedTrips = false;
+      if (news.length > 0) await database.scrub();
       return news;
     } catch {
       return null;

@@ -48,6 +48,7 @@ export function createTripStore(database: Database, changes: Emitter<TripChange>
         await run(`INSERT OR IGNORE INTO removed_trips SELECT id ${finished} AND is_detached = 0`, [tripId]);
         await run(`DELETE ${finished}`, [tripId]);
       });
+      await database.scrub();
       changes.emit({ type: 'removed', tripId });
     },
 
@@ -77,6 +78,7 @@ export function createTripStore(database: Database, changes: Emitter<TripChange>
         const tables = await all<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
         for (const { name } of tables) await run(`DELETE FROM ${name}`, []);
       });
+      await database.scrub();
       changes.emit({ type: 'erased' });
     },
     subscribe: changes.subscribe,
