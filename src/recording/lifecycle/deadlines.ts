@@ -1,6 +1,5 @@
-import { ONLY_A_VEHICLE_MPS } from './fixes';
 import { CONFIRM_MS, STALL_MS, STOP_WINDOW_MS, type OpenTrip, type RecorderState, type Turn } from './state';
-import { closeTrip, forgetPlace, openTrip } from './trip';
+import { closeTrip, forgetPlace, openTrip, wasLastSeenAtSpeed } from './trip';
 
 const WALKED_AWAY_MS = 30_000;
 
@@ -8,9 +7,7 @@ function parkedDeadline({ motion, stillSince }: RecorderState, trip: OpenTrip): 
   if (!motion || motion.activity === 'automotive' || stillSince === null) return Infinity;
   if (trip.source !== 'auto' && trip.movedAt === null) return Infinity;
   // A smooth tunnel reads as stationary and gives no fix to say otherwise.
-  const lastSpeed = trip.track.screening.last?.speedMps ?? 0;
-  if (motion.activity === 'stationary' && motion.since === stillSince && lastSpeed >= ONLY_A_VEHICLE_MPS)
-    return Infinity;
+  if (motion.activity === 'stationary' && motion.since === stillSince && wasLastSeenAtSpeed(trip)) return Infinity;
   return Math.max(stillSince, trip.overruledAt) + STOP_WINDOW_MS;
 }
 

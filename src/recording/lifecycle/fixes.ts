@@ -4,11 +4,9 @@ import { joinLeadIn, leadInDistanceM } from '../track/leadIn';
 import { isUsable } from '../track/screening';
 import { extendTrack, STANDING_MPS } from '../track/track';
 import { isOutOfCar } from './motion';
-import type { OpenTrip, RecorderState, Turn } from './state';
+import { ONLY_A_VEHICLE_MPS, type OpenTrip, type RecorderState, type Turn } from './state';
 
 const APPROXIMATE_M = 500;
-/** Nobody walks or cycles at 58 km/h, whatever the motion sensor says. */
-export const ONLY_A_VEHICLE_MPS = 16;
 /** Movement with no longer pause than this is one run. */
 const SAME_RUN_MS = 25_000;
 const CRAWL_M = 150;

@@ -2,7 +2,7 @@ import type { SensedEvent } from '@/types/sensing';
 import { metresBetween } from '../geo';
 import { addToTrail } from '../track/leadIn';
 import { CONFIRM_MS, type RecorderState, type Turn } from './state';
-import { noteMiss } from './trip';
+import { noteMiss, wasLastSeenAtSpeed } from './trip';
 
 const LEFT_THE_PLACE_M = 500;
 
@@ -19,6 +19,8 @@ function mayStart({ isArmed, trip, awaits }: RecorderState): boolean {
 /** Phones say "automotive" for a few seconds on the walk from the car. With no movement, that resets nothing. */
 function resumesStillness({ motion, stillSince, trip }: RecorderState, t: number): boolean {
   if (!trip || !motion || stillSince === null || stillSince < trip.openedAt) return false;
+  // In a tunnel there is no fix to show the movement.
+  if (wasLastSeenAtSpeed(trip)) return false;
   return t - motion.since < CONFIRM_MS && (trip.movedAt ?? 0) < motion.since;
 }
 

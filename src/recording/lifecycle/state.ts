@@ -6,6 +6,8 @@ import type { Track } from '../track/track';
 export const CONFIRM_MS = 60_000;
 export const STOP_WINDOW_MS = 5 * 60_000;
 export const STALL_MS = 20 * 60_000;
+/** Nobody walks or cycles at 58 km/h, whatever the motion sensor says. */
+export const ONLY_A_VEHICLE_MPS = 16;
 
 export type RecorderEvent =
   | SensedEvent

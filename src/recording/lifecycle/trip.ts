@@ -2,7 +2,7 @@ import type { DiscardReason, RefusalReason, TripSource } from '@/types/trip';
 import { placeOf } from '../geo';
 import { recentPart } from '../track/leadIn';
 import { NEW_TRACK } from '../track/track';
-import { CONFIRM_MS, STOP_WINDOW_MS, type OpenTrip, type Turn } from './state';
+import { CONFIRM_MS, ONLY_A_VEHICLE_MPS, STOP_WINDOW_MS, type OpenTrip, type Turn } from './state';
 
 /** Slower than this at its last fix, a car is taken to be parked there. */
 const PARKING_MPS = 5;
@@ -31,6 +31,10 @@ export function openTrip({ state, effects, newId }: Turn, source: TripSource, st
     fixCounts: { usable: 0, poor: 0, approximate: 0 },
   };
   effects.push({ type: 'open', tripId: state.trip.id, source, startedAt: startedAt + state.clockShiftMs });
+}
+
+export function wasLastSeenAtSpeed({ track }: OpenTrip): boolean {
+  return (track.screening.last?.speedMps ?? 0) >= ONLY_A_VEHICLE_MPS;
 }
 
 function shortfallOf({ fixCounts: { usable, poor, approximate }, openedAt }: OpenTrip, at: number): DiscardReason {

@@ -102,6 +102,14 @@ describe('ending', () => {
     expectWithin(leg.hasSignal ? 0.01 : 0.1, trips[0]?.distanceM, distanceM);
   });
 
+  it('carries on through a tunnel in which the sensor wavers', async () => {
+    const { events } = drive([cruise(90, 200), tunnel(90, 420), cruise(90, 100), stop(25)]);
+    const wavering = [reading(210, 'stationary'), reading(300, 'automotive'), reading(330, 'stationary')];
+    const { trips } = await record('auto', [...events, ...wavering, reading(630, 'automotive')]);
+    expect(trips).toHaveLength(1);
+    expect(trips[0]?.endedAt).toBeGreaterThan(at(720));
+  });
+
   it.each([
     ['walking', 5],
     ['cycling', 20],
