@@ -31,10 +31,7 @@ test('a drive with each kind of event adds up, shows them on the map, and can be
   await onboard(page);
   await playDrive(page, 'eventful');
   await expect(page.getByText('Harsh braking cost you the most.')).toBeVisible();
-  // The sample's turns vary, and its 10.5 km lie close to where the allowance rounds to a point.
-  await expect(lines(page)).toHaveText(['−4', '−3', '−2', /^(0|\+1)$/, /^9[12]$/]);
-  const [allowance, total] = (await lines(page).allTextContents()).slice(-2).map(Number);
-  expect(total).toBe(91 + allowance);
+  await expect(lines(page)).toHaveText(['−4', '−3', '−2', '0', '91']);
 
   await page.getByRole('button', { name: 'Events and details' }).click();
   const events = page.getByRole('button', { name: /^(Harsh|Over the)/ });

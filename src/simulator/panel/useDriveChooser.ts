@@ -49,7 +49,7 @@ export function useDriveChooser(showPanel: (isShown: boolean) => void) {
   function playSample(name: SampleName) {
     const now = phone.clock.now();
     const from = phone.position.get() ?? undefined;
-    void play(buildDrive({ startAt: now, seed: now, from, legs: SAMPLE_LEGS[name] }).events);
+    void play(buildDrive({ startAt: now, seed: played + 1, from, legs: SAMPLE_LEGS[name] }).events);
   }
 
   async function playFile(file: File) {
