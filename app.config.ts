@@ -43,7 +43,8 @@ const config: ExpoConfig = {
     // The scene life cycle, which builds made with Xcode 27 must use.
     './plugins/withBackgroundLaunch.js',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    '@bacons/apple-targets',
+    // It warns of a missing Apple team, which the web export has no use for.
+    ...(process.env.WEB_BASE_URL ? [] : ['@bacons/apple-targets']),
     'expo-router',
     'expo-asset',
     'expo-font',
