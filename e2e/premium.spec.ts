@@ -61,7 +61,7 @@ test('Premium is bought, used and lapses, and no drive is lost', async ({ page }
   await press(page, 'Share image');
   const picture = sharp(await readFile(await (await download).path()));
   const { width, height } = await picture.metadata();
-  expect(width / height).toBeCloseTo(9 / 16);
+  expect([width, height]).toEqual([1080, 1920]);
   expect([...(await picture.raw().toBuffer()).subarray(0, 3)]).toEqual([0x06, 0x4e, 0x3b]);
 
   await openApp(page, '/settings');

@@ -6,7 +6,7 @@ import ShareScreen from '../../../app/(main)/share';
 import { openDriverApp } from '../history/testing/openDriverApp';
 
 // jsdom cannot draw. The browser tests look at the real picture.
-vi.mock('react-native-view-shot', () => ({ captureRef: () => Promise.reject(new Error('No canvas')) }));
+vi.mock('html2canvas', () => ({ default: () => Promise.reject(new Error('No canvas')) }));
 
 it('puts only the date, distance and score on a drive’s card, and locks its themes', async () => {
   const { services, drove } = await openDriverApp();
