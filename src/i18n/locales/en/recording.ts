@@ -173,7 +173,7 @@ export const recording = {
           title: 'Control Center',
           help: 'On iOS 18 or later, tap + in Control Center and add Start Trip and End Trip.',
         },
-        lockScreen: { title: 'Lock Screen', help: 'The Live Activity shows time and distance, and has a Stop button.' },
+        lockScreen: { title: 'Lock Screen', help: 'The Live Activity shows the time so far, and has a Stop button.' },
       },
       android: {
         panel: { title: 'Quick Settings', help: 'Swipe down twice, tap the pencil and drag in “Record trip”.' },

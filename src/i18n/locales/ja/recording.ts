@@ -177,7 +177,7 @@ export const recording: Dictionary['recording'] = {
           title: 'コントロールセンター',
           help: 'iOS 18以降では、＋をタップしてこのアプリのコントロールを追加できます。',
         },
-        lockScreen: { title: 'ロック画面', help: 'ライブアクティビティに時間と距離、終了ボタンが表示されます。' },
+        lockScreen: { title: 'ロック画面', help: 'ライブアクティビティに経過時間と停止ボタンが表示されます。' },
       },
       android: {
         panel: { title: 'クイック設定', help: '下に2回スワイプして鉛筆をタップし、「ドライブを記録」を追加します。' },
