@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { authenticate } from './accounts/driver';
+import { requireDriver } from './accounts/authentication';
 import { accountRoutes, signUpRoutes } from './accounts/routes';
 import type { Context, Feature } from './context';
 import { friendRoutes } from './friends/routes';
@@ -34,7 +34,7 @@ const FOR_DRIVERS = [
 ];
 
 const driverRoutes: Feature = async (app, context) => {
-  app.addHook('onRequest', (request) => authenticate(context.db, request));
+  requireDriver(app, context.db);
   for (const feature of FOR_DRIVERS) await app.register(feature, context);
 };
 
@@ -73,7 +73,7 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
   app.setSerializerCompiler(serializeReplies);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'No such route')));
-  app.decorateRequest('driver');
+  app.decorateRequest('caller').decorateRequest('driver');
   app.addHook('onRequest', addSecurityHeaders);
   acceptEmptyJson(app);
 

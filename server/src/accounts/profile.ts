@@ -2,31 +2,30 @@ import { localDateAt, type Profile, type ProfilePatch } from '@driving-tracker/c
 import type { Queryable } from '../database/database';
 import { settleIfDue } from '../leagues/settlement';
 import { photoUrl } from '../photos/photoUrl';
-import { streakAtWeekStart, streakOn } from '../streaks/streak';
-import { readStreakHistory, recordEntitlement } from '../streaks/streakStore';
-import { lockCaller, unknownToken } from './driver';
+import { streakAtWeekStart, streakOn, type StreakHistory } from '../streaks/streak';
+import { recordEntitlement, streakHistoryOf } from '../streaks/streakStore';
+import { callerQuery, type Caller } from './callerQuery';
+import { lockCaller } from './driver';
 import { recordUtcOffset } from './utcOffset';
 
-interface ProfileRow extends Omit<Profile, 'carPhotoUrl' | 'createdAt' | 'streak'> {
+interface ProfileRow {
+  stored: Omit<Profile, 'carPhotoUrl' | 'createdAt' | 'streak'>;
   photoId: string | null;
   createdAt: Date;
-  utcOffsetMin: number;
+  history: StreakHistory;
 }
 
-export async function readProfile(db: Queryable, userId: string, now: number): Promise<Profile> {
-  const [row] = await db.query<ProfileRow>(
-    `SELECT id AS "userId", handle, car_art_id AS "carArtId", photo_id AS "photoId", mode, units,
-       map_style AS "mapStyle", status_sharing AS "statusSharing", is_premium AS "isPremium",
-       created_at AS "createdAt", utc_offset_min AS "utcOffsetMin"
-     FROM users WHERE id = $1`,
-    [userId],
-  );
-  if (!row) throw unknownToken();
-  const { photoId, createdAt, utcOffsetMin, ...profile } = row;
+const queryProfile = callerQuery<ProfileRow>(`
+  SELECT json_build_object(
+      'userId', id, 'handle', handle, 'carArtId', car_art_id, 'mode', mode, 'units', units, 'mapStyle', map_style,
+      'statusSharing', status_sharing, 'isPremium', is_premium) AS stored,
+    photo_id AS "photoId", created_at AS "createdAt", ${streakHistoryOf('caller')} AS history`);
+
+export async function readProfile(db: Queryable, caller: Caller, now: number): Promise<Profile> {
+  const { stored, photoId, createdAt, history, utcOffsetMin } = await queryProfile(db, caller);
   const today = localDateAt(now, utcOffsetMin);
-  const history = await readStreakHistory(db, userId);
   return {
-    ...profile,
+    ...stored,
     carPhotoUrl: photoUrl(photoId),
     createdAt: createdAt.toISOString(),
     streak: streakOn(today, history),

@@ -5,6 +5,7 @@ import { OPEN_TO_ALL } from '../http/openApi';
 import { replies, repliesEmpty } from '../http/replies';
 import { releaseSeat } from '../leagues/seating';
 import { settleIfDue } from '../leagues/settlement';
+import { CHECKS_OWN_TOKEN } from './authentication';
 import { lockCaller } from './driver';
 import { readProfile, updateProfile } from './profile';
 import { signUp } from './signUp';
@@ -26,17 +27,19 @@ export const signUpRoutes: Feature = async (app, { db, now }) => {
 };
 
 export const accountRoutes: Feature = async (app, { db, now }) => {
-  app.get('/me', { schema: { summary: 'Your profile and streak', response: replies(profileSchema) } }, ({ driver }) =>
-    readProfile(db, driver.id, now()),
+  app.get(
+    '/me',
+    { config: CHECKS_OWN_TOKEN, schema: { summary: 'Your profile and streak', response: replies(profileSchema) } },
+    ({ caller }) => readProfile(db, caller, now()),
   );
 
   app.patch(
     '/me',
     { schema: { summary: 'Change your profile', body: profilePatchSchema, response: replies(profileSchema) } },
-    ({ driver, body }) =>
+    ({ caller, driver, body }) =>
       db.transaction(async (tx) => {
         await updateProfile(tx, driver.id, body, now());
-        return readProfile(tx, driver.id, now());
+        return readProfile(tx, caller, now());
       }),
   );
 

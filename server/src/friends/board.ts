@@ -1,58 +1,69 @@
 import {
   localDateAt,
   meanScore,
-  weekAt,
+  type CarArtId,
   type Friend,
   type FriendsBoard,
   type LocalDate,
-  type ScoreTotals,
+  type PresenceStatus,
 } from '@driving-tracker/contract';
-import { unknownToken, type Driver } from '../accounts/driver';
+import { callerQuery, callersWeekAt, type Caller } from '../accounts/callerQuery';
+import { unknownToken } from '../accounts/driver';
 import type { Queryable } from '../database/database';
 import { photoUrl } from '../photos/photoUrl';
 import { countOn } from '../streaks/streak';
 
 const IDLE_AFTER_MS = 24 * 3_600_000;
 
-interface FriendRow extends Omit<Friend, 'carPhotoUrl' | 'score'>, ScoreTotals {
-  photoId: string | null;
-  standsThrough: LocalDate | null;
-  utcOffsetMin: number;
-}
+type FriendTuple = [
+  userId: string,
+  handle: string,
+  carArtId: CarArtId | null,
+  photoId: string | null,
+  status: PresenceStatus | null,
+  streak: number,
+  standsThrough: LocalDate | null,
+  utcOffsetMin: number,
+  distanceM: number,
+  scoredDistanceM: number,
+  scoreMetres: number,
+];
 
-const READ_BOARD = `
-  SELECT u.id AS "userId", u.handle, u.car_art_id AS "carArtId", u.photo_id AS "photoId",
-    u.streak, u.streak_stands_through::text AS "standsThrough", u.utc_offset_min AS "utcOffsetMin",
-    CASE WHEN NOT u.status_sharing THEN NULL WHEN u.status_at > $3 THEN u.status ELSE 'idle' END AS status,
-    coalesce(w.distance_m, 0) AS "distanceM", coalesce(w.scored_distance_m, 0) AS "scoredDistanceM",
-    coalesce(w.score_metres, 0) AS "scoreMetres"
+const readCircle = callerQuery<{ circle: FriendTuple[] }>(`
+  SELECT json_agg(json_build_array(
+    u.id, u.handle, u.car_art_id, u.photo_id,
+    CASE WHEN NOT u.status_sharing THEN NULL WHEN u.status_at > $3 THEN u.status ELSE 'idle' END,
+    u.streak, u.streak_stands_through, u.utc_offset_min,
+    coalesce(w.distance_m, 0), coalesce(w.scored_distance_m, 0), coalesce(w.score_metres, 0)
+  ) ORDER BY coalesce(w.distance_m, 0) DESC, u.handle) AS circle
   FROM (
-    SELECT $1::uuid AS id
-    UNION ALL SELECT user_b FROM friendships WHERE user_a = $1
-    UNION ALL SELECT user_a FROM friendships WHERE user_b = $1
+    SELECT caller.id
+    UNION ALL SELECT user_b FROM friendships WHERE user_a = caller.id
+    UNION ALL SELECT user_a FROM friendships WHERE user_b = caller.id
   ) AS circle
   JOIN users u ON u.id = circle.id AND u.suspended_reason IS NULL
-  LEFT JOIN driver_weeks w ON w.user_id = u.id AND w.week_id = $2
-  ORDER BY "distanceM" DESC, u.handle`;
+  LEFT JOIN driver_weeks w ON w.user_id = u.id AND w.week_id = (SELECT ${callersWeekAt('$2::timestamptz')})`);
 
-function toFriend(row: FriendRow, now: number): Friend {
+function toFriend(tuple: FriendTuple, now: number): Friend {
+  const [userId, handle, carArtId, photoId, status, streak, standsThrough, utcOffsetMin, ...totals] = tuple;
+  const [distanceM, scoredDistanceM, scoreMetres] = totals;
   return {
-    userId: row.userId,
-    handle: row.handle,
-    carArtId: row.carArtId,
-    carPhotoUrl: photoUrl(row.photoId),
-    distanceM: row.distanceM,
-    score: meanScore(row),
-    streak: countOn(localDateAt(now, row.utcOffsetMin), row.streak, row.standsThrough),
-    status: row.status,
+    userId,
+    handle,
+    carArtId,
+    carPhotoUrl: photoUrl(photoId),
+    distanceM,
+    score: meanScore({ scoredDistanceM, scoreMetres }),
+    streak: countOn(localDateAt(now, utcOffsetMin), streak, standsThrough),
+    status,
   };
 }
 
 /** Everyone's totals are for the caller's week, so that they compare. A streak runs on its owner's clock. */
-export async function readFriendsBoard(db: Queryable, caller: Driver, now: number): Promise<FriendsBoard> {
-  const values = [caller.id, weekAt(now, caller.utcOffsetMin), new Date(now - IDLE_AFTER_MS)];
-  const circle = (await db.query<FriendRow>(READ_BOARD, values)).map((row) => toFriend(row, now));
-  const me = circle.find(({ userId }) => userId === caller.id);
+export async function readFriendsBoard(db: Queryable, caller: Caller, now: number): Promise<FriendsBoard> {
+  const { id, circle } = await readCircle(db, caller, [new Date(now), new Date(now - IDLE_AFTER_MS)]);
+  const everyone = circle.map((tuple) => toFriend(tuple, now));
+  const me = everyone.find(({ userId }) => userId === id);
   if (!me) throw unknownToken();
-  return { me, friends: circle.filter((friend) => friend !== me) };
+  return { me, friends: everyone.filter((friend) => friend !== me) };
 }

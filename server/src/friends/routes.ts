@@ -1,4 +1,5 @@
 import { friendSchema, friendsBoardSchema, presenceUpdateSchema } from '@driving-tracker/contract';
+import { CHECKS_OWN_TOKEN } from '../accounts/authentication';
 import type { Feature } from '../context';
 import { replies, repliesEmpty } from '../http/replies';
 import { readFriendsBoard } from './board';
@@ -7,8 +8,11 @@ import { endFriendship } from './friendships';
 export const friendRoutes: Feature = async (app, { db, now }) => {
   app.get(
     '/friends',
-    { schema: { summary: "Your own and your friends' totals", response: replies(friendsBoardSchema) } },
-    ({ driver }) => readFriendsBoard(db, driver, now()),
+    {
+      config: CHECKS_OWN_TOKEN,
+      schema: { summary: "Your own and your friends' totals", response: replies(friendsBoardSchema) },
+    },
+    ({ caller }) => readFriendsBoard(db, caller, now()),
   );
 
   app.delete(

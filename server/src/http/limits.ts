@@ -13,8 +13,8 @@ export const perMinute = (max: number) => ({ rateLimit: { max, timeWindow: MINUT
 
 export const rateLimits: RateLimitPluginOptions = {
   timeWindow: MINUTE_MS,
-  max: (request) => (request.driver ? CALLS_PER_DRIVER : CALLS_PER_ADDRESS),
-  keyGenerator: (request) => request.driver?.id ?? request.ip,
+  max: (request) => (request.caller ? CALLS_PER_DRIVER : CALLS_PER_ADDRESS),
+  keyGenerator: (request) => request.caller?.tokenHash.toString('base64') ?? request.ip,
   errorResponseBuilder: (_request, { after }) =>
     new Refusal('rate_limited', `Too many requests. Try again in ${after}.`),
 };

@@ -30,8 +30,13 @@ export class Refusal extends Error {
   }
 }
 
+const statusOf = (error: FastifyError | Refusal) =>
+  error instanceof Refusal ? STATUS[error.code] : (error.statusCode ?? 500);
+
+export const isFaultOfBody = (error: FastifyError | Refusal) => [400, 413, 415, 422].includes(statusOf(error));
+
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
-  const status = error.statusCode ?? 500;
+  const status = statusOf(error);
   if (error instanceof DatabaseUnavailable)
     return new Refusal('unavailable', 'The database is unavailable. Try again.');
   if (status === 413) return new Refusal('too_large', `The body is over ${request.routeOptions.bodyLimit} bytes`);

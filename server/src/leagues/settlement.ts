@@ -1,7 +1,7 @@
 import type { WeekId } from '@driving-tracker/contract';
 import { lockDrivers } from '../accounts/driver';
 import type { Database, Queryable } from '../database/database';
-import { membersOf, toMembers, type MemberTuples } from './members';
+import { contendersOf, toContenders, type ContenderTuples } from './members';
 import { rankGroup, TIER_STEP } from './ranking';
 import { latestLeagueOf, settlementCutoff } from './schedule';
 import { seatIfReady } from './seating';
@@ -22,8 +22,8 @@ const CLAIM_ANY_LEAGUE = claim(`(
   SELECT id FROM leagues WHERE NOT settled AND closes_at <= $1 ORDER BY closes_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED)`);
 
 async function writeResults(tx: Queryable, { id, weekId, tier }: ClaimedLeague): Promise<void> {
-  const [league] = await tx.query<{ members: MemberTuples }>(`SELECT ${membersOf('$1')} AS members`, [id]);
-  const results = rankGroup(toMembers(league?.members ?? null), tier).map(({ member, rank, zone }) => ({
+  const [league] = await tx.query<{ members: ContenderTuples }>(`SELECT ${contendersOf('$1')} AS members`, [id]);
+  const results = rankGroup(toContenders(league?.members ?? null), tier).map(({ member, rank, zone }) => ({
     user_id: member.userId,
     week_id: weekId,
     tier,

@@ -1,5 +1,4 @@
 import {
-  shiftWeek,
   weekAt,
   weekClosesAt,
   type League,
@@ -7,7 +6,7 @@ import {
   type WeekId,
   type WeekResult,
 } from '@driving-tracker/contract';
-import type { Driver } from '../accounts/driver';
+import { callerQuery, callersWeekAt, type Caller } from '../accounts/callerQuery';
 import type { Database } from '../database/database';
 import { photoUrl } from '../photos/photoUrl';
 import { membersOf, toMembers, type MemberTuples } from './members';
@@ -26,15 +25,15 @@ interface TableRow {
   isBehind: boolean;
 }
 
-const READ_TABLE = `
-  SELECT l.week_id AS "seatWeek", coalesce(l.tier, ${tierOf('$1')}) AS tier, ${membersOf('l.id')} AS members,
-    (SELECT json_agg(blocked_id) FROM blocks WHERE blocker_id = $1) AS blocked,
+const readTable = callerQuery<TableRow>(`
+  SELECT l.week_id AS "seatWeek", coalesce(l.tier, ${tierOf('caller.id')}) AS tier, ${membersOf('l.id')} AS members,
+    (SELECT json_agg(blocked_id) FROM blocks WHERE blocker_id = caller.id) AS blocked,
     (SELECT json_build_object('weekId', week_id, 'tier', tier, 'rank', rank, 'distanceM', distance_m, 'outcome', outcome)
-     FROM week_results WHERE user_id = $1 AND week_id = $3) AS "lastWeek",
-    CASE WHEN l.id IS NULL THEN EXISTS (SELECT FROM driver_weeks WHERE user_id = $1 AND awaiting_seat)
-      ELSE NOT l.settled AND l.closes_at <= $4 END AS "isBehind"
-  FROM (SELECT) AS caller
-  LEFT JOIN leagues l ON l.id = ${latestLeagueOf('$1')} AND (l.week_id >= $2 OR NOT l.settled)`;
+     FROM week_results WHERE user_id = caller.id AND week_id = weeks.last) AS "lastWeek",
+    CASE WHEN l.id IS NULL THEN EXISTS (SELECT FROM driver_weeks WHERE user_id = caller.id AND awaiting_seat)
+      ELSE NOT l.settled AND l.closes_at <= $3 END AS "isBehind"
+  FROM (SELECT ${callersWeekAt('$2::timestamptz')}, ${callersWeekAt(`$2 - interval '168 hours'`)}) AS weeks (current, last)
+  LEFT JOIN leagues l ON l.id = ${latestLeagueOf('caller.id')} AND (l.week_id >= weeks.current OR NOT l.settled)`);
 
 function toStandings({ members, blocked, tier }: TableRow): Standing[] {
   const hidden = new Set(blocked);
@@ -52,23 +51,22 @@ function toStandings({ members, blocked, tier }: TableRow): Standing[] {
   });
 }
 
-export async function readLeague(db: Database, driver: Driver, now: number): Promise<League> {
-  const weekId = weekAt(now, driver.utcOffsetMin);
-  const values = [driver.id, weekId, shiftWeek(weekId, -1), settlementCutoff(now)];
-  const [row] = (await db.query<TableRow>(READ_TABLE, values)) as [TableRow];
+export async function readLeague(db: Database, caller: Caller, now: number): Promise<League> {
+  const row = await readTable(db, caller, [new Date(now), settlementCutoff(now)]);
   if (row.isBehind) {
-    await catchUpDriver(db, driver.id, now);
-    return readLeague(db, driver, now);
+    await catchUpDriver(db, row.id, now);
+    return readLeague(db, caller, now);
   }
 
+  const weekId = weekAt(now, row.utcOffsetMin);
   const { seatWeek, tier, lastWeek } = row;
   const standings = toStandings(row);
-  const closesAt = new Date(weekClosesAt(weekId, driver.utcOffsetMin)).toISOString();
+  const closesAt = new Date(weekClosesAt(weekId, row.utcOffsetMin)).toISOString();
   const league = { weekId, tier, closesAt, standings, lastWeek };
   if (seatWeek === null) return { ...league, state: 'unseated' };
   if (seatWeek >= weekId) return { ...league, state: 'open' };
 
-  const own = standings.find(({ userId }) => userId === driver.id);
+  const own = standings.find(({ userId }) => userId === row.id);
   const soFar = own ? { weekId: seatWeek, tier, rank: own.rank, distanceM: own.distanceM, outcome: null } : null;
   return { ...league, state: 'finalising', lastWeek: soFar };
 }

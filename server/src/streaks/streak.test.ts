@@ -9,6 +9,7 @@ const dayOf = (index: number) => shiftDate('2027-01-04', index);
 /** One letter a day from Monday of 2027-W01, ending today: D for a drive, a dot for none. */
 function streakAfter(days: string, premium?: [first: number, last?: number]) {
   return streakOn(dayOf(days.length - 1), {
+    checkpoint: null,
     driveDates: [...days].flatMap((day, index) => (day === 'D' ? [dayOf(index)] : [])),
     premiumPeriods: premium ? [{ first: dayOf(premium[0]), last: premium[1] ? dayOf(premium[1]) : null }] : [],
   });

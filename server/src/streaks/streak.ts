@@ -1,7 +1,19 @@
 import { mondayOf, shiftDate, weekOfDate, type LocalDate, type Streak } from '@driving-tracker/contract';
 
+/** Before any date that is read: last week's streak needs this week's dates, on a clock that may be days behind. */
+const CHECKPOINT_LAG_DAYS = 10;
+
+/** The replay as it stood on reaching a drive date. */
+interface Checkpoint {
+  date: LocalDate;
+  count: number;
+  best: number;
+  lastFrozen: LocalDate | null;
+}
+
 export interface StreakHistory {
-  /** Ascending, without repeats. */
+  checkpoint: Checkpoint | null;
+  /** From the checkpoint's date on. Ascending, without repeats. */
   driveDates: LocalDate[];
   /** `last` is null while the subscription runs. */
   premiumPeriods: { first: LocalDate; last: LocalDate | null }[];
@@ -16,10 +28,12 @@ function hadPremium(date: LocalDate, { premiumPeriods }: StreakHistory): boolean
  * `standsThrough` is the first missed day that no freeze covers: the count stands until that day is over.
  */
 export function traceStreak(history: StreakHistory) {
-  const frozenDates: LocalDate[] = [];
-  let count = 0;
-  let best = 0;
-  let standsThrough: LocalDate | null = null;
+  let { checkpoint } = history;
+  let { count, best } = checkpoint ?? { count: 0, best: 0 };
+  let standsThrough = checkpoint?.date ?? null;
+  const frozenDates = checkpoint?.lastFrozen ? [checkpoint.lastFrozen] : [];
+  const lastDrive = history.driveDates.at(-1);
+  const latestCheckpointDate = lastDrive ? shiftDate(lastDrive, -CHECKPOINT_LAG_DAYS) : '';
 
   const canFreeze = (date: LocalDate) => {
     const lastFrozen = frozenDates.at(-1);
@@ -27,15 +41,20 @@ export function traceStreak(history: StreakHistory) {
   };
 
   for (const [index, date] of history.driveDates.entries()) {
-    count = date === standsThrough ? count + 1 : 1;
-    best = Math.max(best, count);
+    if (date !== standsThrough) count = 0;
+    if (date <= latestCheckpointDate) checkpoint = { date, count, best, lastFrozen: frozenDates.at(-1) ?? null };
+    best = Math.max(best, ++count);
     standsThrough = shiftDate(date, 1);
     while (standsThrough !== history.driveDates[index + 1] && canFreeze(standsThrough)) {
       frozenDates.push(standsThrough);
       standsThrough = shiftDate(standsThrough, 1);
     }
   }
-  return { count, best, standsThrough, frozenDates };
+  return { count, best, standsThrough, frozenDates, checkpoint };
+}
+
+export function withDriveDates(history: StreakHistory, dates: LocalDate[]): StreakHistory {
+  return { ...history, driveDates: [...new Set([...history.driveDates, ...dates])].sort() };
 }
 
 export function countOn(today: LocalDate, count: number, standsThrough: LocalDate | null): number {

@@ -1,4 +1,5 @@
 import { rankChangeSchema, tripSummarySchema } from '@driving-tracker/contract';
+import { CHECKS_OWN_TOKEN } from '../accounts/authentication';
 import type { Feature } from '../context';
 import { replies, repliesEmpty } from '../http/replies';
 import { assertPlausible } from './plausibility';
@@ -7,10 +8,13 @@ import { addSummary, removeSummary } from './summaryStore';
 export const summaryRoutes: Feature = async (app, { db, now }) => {
   app.post(
     '/trips/summary',
-    { schema: { summary: 'Count a trip', body: tripSummarySchema, response: replies(rankChangeSchema) } },
-    async ({ driver, body }) => {
+    {
+      config: CHECKS_OWN_TOKEN,
+      schema: { summary: 'Count a trip', body: tripSummarySchema, response: replies(rankChangeSchema) },
+    },
+    async ({ caller, body }) => {
       assertPlausible(body, now());
-      return db.transaction((tx) => addSummary(tx, driver.id, body, now()));
+      return addSummary(db, caller, body, now());
     },
   );
 

@@ -1,81 +1,52 @@
-import {
-  localDateAt,
-  offsetOfStamp,
-  weekClosesAt,
-  type RankChange,
-  type TripSummary,
-  type WeekId,
-} from '@driving-tracker/contract';
+import type { LocalDate, RankChange, TripSummary, WeekId } from '@driving-tracker/contract';
+import type { Caller } from '../accounts/callerQuery';
 import { lockCaller } from '../accounts/driver';
 import { recordUtcOffset } from '../accounts/utcOffset';
-import type { Queryable } from '../database/database';
+import type { Database, Queryable } from '../database/database';
 import { seatIfReady } from '../leagues/seating';
 import { settleIfDue } from '../leagues/settlement';
 import { refreshStreak } from '../streaks/streakStore';
-import { assertPlausibleDay } from './plausibility';
-import { readRankChange } from './rankChange';
+import { rankChangeOf, readLedger } from './ledger';
+import { toTrip } from './trip';
+import { inWeekOf, SUM_TRIPS, TOTAL_COLUMNS } from './weekTotals';
+import { writeTrip } from './writeTrip';
 
-/** Sums the week afresh, so that no order of additions and removals can leave it wrong. */
-async function recountWeek(tx: Queryable, userId: string, weekId: WeekId, utcOffsetMin: number) {
-  const [week] = await tx.query<{ awaitsSeat: boolean }>(
-    `INSERT INTO driver_weeks
-       (user_id, week_id, distance_m, scored_distance_m, score_metres, reached_at, closes_at, awaiting_seat)
-     SELECT $1, $2, coalesce(sum(distance_m), 0), coalesce(sum(distance_m) FILTER (WHERE score IS NOT NULL), 0),
-       coalesce(sum(distance_m * score), 0), max(ended_at), $3, true
-     FROM trip_summaries WHERE user_id = $1 AND week_id = $2
-     ON CONFLICT (user_id, week_id) DO UPDATE SET
-       distance_m = excluded.distance_m, scored_distance_m = excluded.scored_distance_m,
-       score_metres = excluded.score_metres, reached_at = excluded.reached_at
-     RETURNING awaiting_seat AS "awaitsSeat"`,
-    [userId, weekId, new Date(weekClosesAt(weekId, utcOffsetMin))],
-  );
-  return { awaitsSeat: week?.awaitsSeat };
-}
+export async function addSummary(db: Database, caller: Caller, summary: TripSummary, now: number): Promise<RankChange> {
+  const trip = toTrip(summary, now);
+  const ledger = await readLedger(db, caller, trip, now);
+  if (ledger.isCounted) return rankChangeOf(ledger);
 
-/** Gives nothing when the trip is already there. */
-async function insertSummary(tx: Queryable, userId: string, summary: TripSummary) {
-  const { tripId, weekId, distanceM, durationS, score, endedAt } = summary;
-  const end = Date.parse(endedAt);
-  const dates = [end - durationS * 1000, end].map((moment) => localDateAt(moment, offsetOfStamp(endedAt)));
-  // The subquery sees the table as it was before this statement.
-  const [inserted] = await tx.query<{ earlierThatDayM: number }>(
-    `INSERT INTO trip_summaries (user_id, trip_id, week_id, distance_m, duration_s, score, ended_at, start_date, end_date)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING
-     RETURNING (SELECT coalesce(sum(distance_m), 0) FROM trip_summaries
-                WHERE user_id = $1 AND week_id = $3 AND end_date = $9) AS "earlierThatDayM"`,
-    [userId, tripId, weekId, distanceM, durationS, score, new Date(end), ...dates],
-  );
-  return inserted && { ...inserted, mayAddDate: inserted.earlierThatDayM === 0 || dates[0] !== dates[1] };
-}
+  // Most trips change no league, so they need no lock unless another change to the driver gets in first.
+  const leavesLeagueAlone = ledger.contenders !== null && trip.utcOffsetMin === ledger.utcOffsetMin;
+  const totals = leavesLeagueAlone && (await writeTrip(db, ledger, trip));
+  if (totals) return rankChangeOf(ledger, totals);
 
-export async function addSummary(
-  tx: Queryable,
-  userId: string,
-  summary: TripSummary,
-  now: number,
-): Promise<RankChange> {
-  const driver = await lockCaller(tx, userId);
-  await settleIfDue(tx, userId, now);
-  const inserted = await insertSummary(tx, userId, summary);
-  if (inserted) {
-    assertPlausibleDay(inserted.earlierThatDayM + summary.distanceM);
-    const seenAt = Math.min(now, Date.parse(summary.endedAt));
-    const offsetMin = await recordUtcOffset(tx, driver, offsetOfStamp(summary.endedAt), seenAt);
-    const { awaitsSeat } = await recountWeek(tx, userId, summary.weekId, offsetMin);
-    if (inserted.mayAddDate) await refreshStreak(tx, userId);
-    if (awaitsSeat) await seatIfReady(tx, userId, now);
-  }
-  return readRankChange(tx, userId, summary.tripId);
+  return db.transaction(async (tx) => {
+    const driver = await lockCaller(tx, ledger.id);
+    await settleIfDue(tx, driver.id, now);
+    const locked = await readLedger(tx, caller, trip, now);
+    if (locked.isCounted) return rankChangeOf(locked);
+    const utcOffsetMin = await recordUtcOffset(tx, driver, trip.utcOffsetMin, trip.offsetSeenAt);
+    await writeTrip(tx, { ...locked, utcOffsetMin }, trip);
+    await seatIfReady(tx, driver.id, now);
+    return rankChangeOf(await readLedger(tx, caller, trip, now));
+  });
 }
 
 export async function removeSummary(tx: Queryable, userId: string, tripId: string, now: number): Promise<void> {
-  const driver = await lockCaller(tx, userId);
+  await lockCaller(tx, userId);
   await settleIfDue(tx, userId, now);
-  const [removed] = await tx.query<{ weekId: WeekId }>(
-    'DELETE FROM trip_summaries WHERE user_id = $1 AND trip_id = $2 RETURNING week_id AS "weekId"',
+  const [removed] = await tx.query<{ weekId: WeekId; startDate: LocalDate; endDate: LocalDate }>(
+    `DELETE FROM trip_summaries WHERE user_id = $1 AND trip_id = $2
+     RETURNING week_id AS "weekId", start_date::text AS "startDate", end_date::text AS "endDate"`,
     [userId, tripId],
   );
   if (!removed) return;
-  await recountWeek(tx, userId, removed.weekId, driver.utcOffsetMin);
-  await refreshStreak(tx, userId);
+  await tx.query(
+    `UPDATE driver_weeks SET (${TOTAL_COLUMNS}) =
+       (SELECT ${SUM_TRIPS} FROM trip_summaries WHERE user_id = $1 AND ${inWeekOf('$3::date')})
+     WHERE user_id = $1 AND week_id = $2`,
+    [userId, removed.weekId, removed.endDate],
+  );
+  await refreshStreak(tx, userId, removed.startDate);
 }
