@@ -7,7 +7,7 @@ const START_JAVASCRIPT = `#if !DEBUG
     factory.rootViewFactory.initializeReactHost(
       launchOptions: launchOptions,
       bundleConfiguration: factory.bundleConfiguration,
-      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration())
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
 #endif
 `;
 

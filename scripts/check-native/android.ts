@@ -18,6 +18,12 @@ interface Manifest {
   application: { allowBackup?: string; service: Component[]; receiver: Component[] };
 }
 
+interface Project {
+  sourceDir: string;
+  modules: { classifier: string }[];
+  packages: string[];
+}
+
 const PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_COARSE_LOCATION',
@@ -51,7 +57,7 @@ const actionsOf = (component?: Component) =>
 export function checkAndroid({ read, linked }: Projects) {
   const appXml = read('android/app/src/main/AndroidManifest.xml');
   const app = parseManifest(appXml);
-  const libraries = linked<{ projects: { sourceDir: string; modules: { classifier: string }[] }[] }>('android');
+  const libraries = linked<{ projects: Project[] }>('android');
   const ours = parseManifest(readText(`${MODULE}/android/src/main/AndroidManifest.xml`)).application;
   const components = [...(ours?.service ?? []), ...(ours?.receiver ?? [])];
   const component = (name: string) => components.find((each) => each.name === name);
@@ -75,6 +81,7 @@ export function checkAndroid({ read, linked }: Projects) {
   void test('Android: the module is linked, and each component that it declares has a class', () => {
     const project = libraries.find(({ packageName }) => packageName === 'drive-sensing')?.projects[0];
     assert.equal(project?.modules[0]?.classifier, 'app.drivingtracker.sensing.DriveSensingModule');
+    assert.deepEqual(project.packages, ['app.drivingtracker.sensing.DriveSensingPackage']);
     assert.equal(component('.SensingService')?.foregroundServiceType, 'location');
     assert.deepEqual(actionsOf(component('.SystemReceiver')), ['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'TIME_SET']);
     const kotlin = readSources('.kt')

@@ -67,6 +67,16 @@ export function checkSources() {
     }
   });
 
+  void test('kotlin: the service and TypeScript agree on the location task and on holding a wake open', () => {
+    const kotlin = readSources('.kt')
+      .map(({ text }) => text)
+      .join('\n');
+    const [fixTask] = namesIn(kotlin, /FIX_TASK = "(.+)"/g);
+    assert.ok(readText('src/services/sensing/fixTask.ts').includes(`FIX_TASK = '${fixTask}'`));
+    const [holdKey] = namesIn(kotlin, /putDouble\("(\w+)", HOLD_MS/g);
+    assert.ok(readText('src/services/sensing/backgroundEntry.ts').includes(`data: { ${holdKey} }`));
+  });
+
   void test('kotlin: every string is used, and exists in both languages', () => {
     const main = `${MODULE}/android/src/main`;
     const users = [readText(`${main}/AndroidManifest.xml`), ...readSources('.kt').map(({ text }) => text)].join('\n');

@@ -17,7 +17,10 @@ async function wake(locations?: LocationObject[]): Promise<void> {
 TaskManager.defineTask<{ locations?: LocationObject[] } | null>(FIX_TASK, ({ data }) => wake(data?.locations));
 
 if (nativeSide.platform === 'android') {
-  TaskManager.defineTask(WAKE_TASK, () => wake());
+  // An open task is what keeps this runtime and its timers alive between ticks: see WakeTask.kt.
+  TaskManager.defineTask<{ holdMs?: number }>(WAKE_TASK, async ({ data: { holdMs } }) => {
+    await Promise.all([wake(), holdMs && new Promise((resolve) => setTimeout(resolve, holdMs))]);
+  });
   void nativeSide.module.registerWakeTask(WAKE_TASK);
 } else {
   nativeSide.module.addListener('onJournal', () => void wake());

@@ -14,6 +14,9 @@ const EVERY_SECOND: Location.LocationTaskOptions = {
   showsBackgroundLocationIndicator: true,
 };
 
+// On Android each delivery is a job, and Expo drops one that is over the system's quota. Off screen, make them few.
+const IN_BATCHES: Location.LocationTaskOptions = { ...EVERY_SECOND, deferredUpdatesInterval: 5000 };
+
 const REFUSALS: Record<string, SensingResult> = {
   ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED: 'needsForeground',
   ERR_LOCATION_SERVICES_DISABLED: 'notPermitted',
@@ -22,17 +25,17 @@ const REFUSALS: Record<string, SensingResult> = {
 };
 
 async function taskOptions(native: NativeSide): Promise<Location.LocationTaskOptions> {
+  if (native.platform === 'ios') return EVERY_SECOND;
   // With this option Expo refuses to start off screen. Without it, Expo insists on Always.
-  if (native.platform === 'ios' || (await Location.getBackgroundPermissionsAsync()).granted) return EVERY_SECOND;
-  return { ...EVERY_SECOND, foregroundService: native.module.locationNotice() };
+  if ((await Location.getBackgroundPermissionsAsync()).granted) return IN_BATCHES;
+  return { ...IN_BATCHES, foregroundService: native.module.locationNotice() };
 }
+
+export const isLocationOn = () => Location.hasServicesEnabledAsync();
 
 /** With location switched off, Android accepts the task and then sends nothing, so ask first. */
 export async function mayTakeFixes(): Promise<boolean> {
-  const [{ granted }, isOn] = await Promise.all([
-    Location.getForegroundPermissionsAsync(),
-    Location.hasServicesEnabledAsync(),
-  ]);
+  const [{ granted }, isOn] = await Promise.all([Location.getForegroundPermissionsAsync(), isLocationOn()]);
   return granted && isOn;
 }
 

@@ -43,6 +43,30 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(os.fixTask).toMatchObject({ timeInterval: 1000, distanceInterval: 0, pausesUpdatesAutomatically: false });
   });
 
+  it('batches fixes on Android alone, where each delivery is a job', async () => {
+    await request('recording');
+    expect(os.fixTask?.deferredUpdatesInterval).toBe(platform === 'android' ? 5000 : undefined);
+  });
+
+  it('keeps waking while location services are off, so that it sees them come back', async () => {
+    await request('idle');
+    await request('recording');
+    os.servicesOn = false;
+    expect(await request('off')).toBe('applied');
+    expect(os).toMatchObject({ isArmed: true, lease: null, fixTask: null });
+
+    os.servicesOn = true;
+    await request('off');
+    expect(os.isArmed).toBe(false);
+  });
+
+  it('does not begin waking because location services are off', async () => {
+    await request('recording');
+    os.servicesOn = false;
+    await request('off');
+    expect(os).toMatchObject({ isArmed: false, lease: null, fixTask: null });
+  });
+
   it.each(['off', 'idle', 'confirming'] as const)('uses no satellites at %s', async (level) => {
     await request(level);
     expect(os.fixTaskStarts).toBe(0);

@@ -2,7 +2,7 @@ import type { LocationObject } from 'expo-location';
 import { createSerial } from '@/utils/serial';
 import type { NativeSide } from '../../../modules/drive-sensing/types';
 import { createEventFeed } from './eventFeed';
-import { isTakingFixes, mayTakeFixes, startFixes, stopFixes } from './fixTask';
+import { isLocationOn, isTakingFixes, mayTakeFixes, startFixes, stopFixes } from './fixTask';
 import { readFix } from './readings';
 import type { Sensing, SensingRequest, SensingResult } from './types';
 
@@ -27,12 +27,19 @@ export function createPhoneSensing(native: NativeSide): PhoneSensing {
     return isRenewal ? 'applied' : startFixes(native);
   }
 
-  async function apply(request: SensingRequest): Promise<SensingResult> {
-    if (request.level !== 'recording') {
-      // In this order, because ending the task on iOS also ends the significant-change wakes that idle needs.
-      await stopFixes();
-      return (await setLevel(request)) ? 'applied' : 'needsForeground';
+  async function leaveRecording(request: SensingRequest): Promise<SensingResult> {
+    // First, because ending the task on iOS also ends the significant-change wakes that idle needs.
+    await stopFixes();
+    // Location is switched off and on again without opening the app, and only a wake can find it back on.
+    if (request.level === 'off' && !(await isLocationOn())) {
+      await module.endLevel();
+      return 'applied';
     }
+    return (await setLevel(request)) ? 'applied' : 'needsForeground';
+  }
+
+  async function apply(request: SensingRequest): Promise<SensingResult> {
+    if (request.level !== 'recording') return leaveRecording(request);
     const result = await beginRecording(request);
     if (result === 'applied') return result;
     await stopFixes();
