@@ -83,7 +83,7 @@ const STATES: Record<PhonePlatform, State[]> = {
     ...ON_BOTH,
     ['Always refused or downgraded, after a relaunch', { always: unasked }, ['always'], SET_ALWAYS],
     ['Allow Once lapsed', { whileUsing: unasked, always: unasked }, [], ASK_LOCATION],
-    ['While Using after Allow Once swallowed the upgrade', { always: denied }, [], ASK_ALWAYS],
+    ['While Using after Allow Once swallowed the upgrade, in the same process', { always: denied }, [], SET_ALWAYS],
     ['services off', { locationServicesOn: false, whileUsing: denied, always: denied }, [], SET_SERVICES],
     [
       'While Using without notifications',

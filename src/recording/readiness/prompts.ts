@@ -13,7 +13,7 @@ export function canPrompt(kind: PermissionKind, phone: PermissionSnapshot, spent
   if (kind === 'always' && phone.whileUsing.status !== 'granted') return false;
   if (phone.platform === 'android') return canAskAgain && !spent.includes(kind);
   // iOS offers the upgrade once, yet reports it as undetermined again after every relaunch.
-  return kind === 'always' ? !spent.includes(kind) : status === 'undetermined';
+  return status === 'undetermined' && !(kind === 'always' && spent.includes(kind));
 }
 
 function isStillSpent(kind: PermissionKind, phone: PermissionSnapshot, wasSpent: boolean): boolean {

@@ -10,7 +10,7 @@ const isNoticeKind = (identifier: string): identifier is NoticeKind =>
 
 // Ours are all local. On Android, any app can open ours with extras that Expo reports as a tap on a push.
 const isPush = ({ trigger }: Notifications.NotificationRequest) =>
-  trigger !== null && 'type' in trigger && trigger.type === 'push';
+  trigger && 'type' in trigger && trigger.type === 'push';
 
 export async function ensureNoticeChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
