@@ -11,6 +11,10 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/app'],
       testMatch: ['**/*.smoke.test.js'],
       resolver: 'react-native-worklets/jest/resolver',
+      // The source, as Metro picks it. In the CommonJS build, Babel does not find the swipe's worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+      },
       transform: { [SCRIPTS]: ['babel-jest', { ...transform[SCRIPTS][1], presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
     };

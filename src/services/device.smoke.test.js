@@ -43,6 +43,8 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('./photo/modelAssets', () => ({ modelAssets: {} }));
+jest.mock('expo/dom/internal', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   class MapView extends require('react').Component {
@@ -60,13 +62,14 @@ const runTask = (name, data) => TaskManager.defineTask.mock.calls.find(([task]) 
 
 async function pressControl(command) {
   appendToJournal({ type: 'command', command, source: 'control' });
-  await (Platform.OS === 'android' ? runTask('drive-wake') : os.onJournal());
+  await (Platform.OS === 'android' ? runTask('drive-wake', {}) : os.onJournal());
   await waitFor(() => expect(os.journal).toEqual([]));
 }
 
 beforeAll(async () => {
   resetOs(Platform.OS, { now: Date.now() - 300_000, isOnScreen: false });
   jest.spyOn(require('./clock').systemClock, 'now').mockImplementation(() => os.now);
+  jest.spyOn(console, 'error');
   AppState.currentState = 'background';
   global.fetch = () => Promise.reject(new TypeError('Network request failed'));
   require('../../index');
@@ -88,6 +91,19 @@ test('keeps secrets usable while the phone is locked', async () => {
   expect(await services.device.secrets.getItem('probe')).toBe('kept');
 });
 
+if (Platform.OS === 'android') {
+  test('keeps a wake open for as long as the service asks, so that the runtime is not destroyed', async () => {
+    jest.useFakeTimers();
+    const onFinished = jest.fn();
+    void runTask('drive-wake', { holdMs: 14_000 }).then(onFinished);
+    await jest.advanceTimersByTimeAsync(13_999);
+    expect(onFinished).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onFinished).toHaveBeenCalled();
+    jest.useRealTimers();
+  });
+}
+
 test('records a drive with no screen mounted, and shows it when the app opens', async () => {
   await pressControl('start');
   for (let second = 0; second <= 200; second++) {
@@ -103,11 +119,15 @@ test('records a drive with no screen mounted, and shows it when the app opens', 
   renderRouter('./app', { initialUrl: `/drive/${trip.id}` });
   expect(await screen.findAllByText(/3\.0/, {}, { timeout: 20_000 })).not.toHaveLength(0);
 
-  for (const tab of ['/drives', '/league', '/friends', '/settings', '/health', '/car-connect', '/']) {
+  for (const tab of ['/drives', '/league', '/friends', '/settings', '/health', '/car-connect', '/car-photo']) {
     await act(async () => router.navigate(tab));
     expect(screen).toHavePathname(tab);
   }
+  expect(screen.UNSAFE_getByType('WebView').props).toMatchObject({ job: null, filePath: expect.any(String) });
+
+  await act(async () => router.navigate('/'));
   fireEvent.press(await screen.findByRole('button', { name: 'Start trip' }));
   await screen.findByRole('button', { name: 'Stop trip' });
   expect(os.fixTask).not.toBeNull();
+  expect(console.error).not.toHaveBeenCalled();
 });
