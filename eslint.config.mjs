@@ -16,11 +16,15 @@ const ANYTHING_IMPURE = {
   regex: '^(?!\\.|@/(recording|types)/|@driving-tracker/contract$|zod$)|/(services|hooks|simulator)/',
   message: 'src/recording/ is pure: no React, Expo, service, clock or storage.',
 };
+const WHOLE_LIBRARIES = {
+  regex: '^(date-fns(/locale)?|@expo/vector-icons)$',
+  message: 'Metro bundles all that an index exports. Import the one part, as in date-fns/addMonths.',
+};
 
 const forbidImports = (files, patterns, ignores = []) => ({
   files,
   ignores: [...TESTS, ...ignores],
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, WHOLE_LIBRARIES] }] },
 });
 
 export default defineConfig(

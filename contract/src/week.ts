@@ -1,4 +1,8 @@
-import { getISOWeek, getISOWeekYear, lightFormat, setISOWeek, startOfISOWeek } from 'date-fns';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { lightFormat } from 'date-fns/lightFormat';
+import { setISOWeek } from 'date-fns/setISOWeek';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { z } from 'zod';
 
 const MINUTE_MS = 60_000;

@@ -1,5 +1,5 @@
 import type { Units } from '@driving-tracker/contract';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { dictionaries, type Language } from '.';

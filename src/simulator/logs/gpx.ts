@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { metresBetween } from '@/recording/geo';
 import type { Fix } from '@/types/sensing';
