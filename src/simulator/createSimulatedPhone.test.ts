@@ -8,7 +8,7 @@ function listening(options?: Parameters<typeof createNodePhone>[0]) {
   const phone = createNodePhone(options);
   const heard: SensedEvent[] = [];
   phone.device.sensing.listen(async (events) => void heard.push(...events));
-  const ask = (level: SensingLevel) => phone.device.sensing.request({ level, parkedAt: null, trip: null });
+  const ask = (level: SensingLevel) => phone.device.sensing.request({ level, parkedAt: null, tripStartedAt: null });
   return { phone, heard, ask };
 }
 

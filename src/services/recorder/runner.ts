@@ -51,7 +51,7 @@ export async function openRunner(device: RecordingDevice, database: Database) {
 
   async function steer(isRoutine: boolean): Promise<Effect[]> {
     const request = sensingRequestOf(state);
-    const to = JSON.stringify([request.level, request.parkedAt, request.trip?.startedAt]);
+    const to = JSON.stringify(request);
     if (isRoutine && to === steered.to && state.now - steered.at < RENEW_MS) return [];
     const result = await device.sensing.request(request).catch(() => null);
     steered = { to: result === 'applied' ? to : '', at: state.now };

@@ -229,7 +229,7 @@ it('holds the batch open until a listener has dealt with the finished trip', asy
 it('erases a trip in progress and the parked place', async () => {
   const rig = await midDrive();
   await rig.app().recorder.erase();
-  expect(rig.phone.requested.get()).toEqual({ level: 'off', parkedAt: null, trip: null });
+  expect(rig.phone.requested.get()).toEqual({ level: 'off', parkedAt: null, tripStartedAt: null });
   for (const table of ['trips', 'track_points', 'recorder_state']) {
     expect(await rig.connection.all(`SELECT * FROM ${table}`, [])).toEqual([]);
   }

@@ -29,6 +29,6 @@ export function sensingRequestOf(state: RecorderState): SensingRequest {
   return {
     level: levelOf(state),
     parkedAt: place ? { lat: place.lat, lon: place.lon } : null,
-    trip: live && { startedAt: live.startedAt, distanceM: live.distanceM },
+    tripStartedAt: live && live.startedAt,
   };
 }

@@ -14,7 +14,7 @@ const request = (level: SensingLevel) =>
   sensing.request({
     level,
     parkedAt: { lat: 35, lon: 139 },
-    trip: level === 'recording' ? { startedAt: START, distanceM: 0 } : null,
+    tripStartedAt: level === 'recording' ? START : null,
   });
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {

@@ -16,8 +16,8 @@ export function createPhoneSensing(native: NativeSide): PhoneSensing {
   const feed = createEventFeed(module);
   const inTurn = createSerial();
 
-  const setLevel = ({ level, parkedAt, trip }: SensingRequest) =>
-    module.setLevel(level, parkedAt && [parkedAt.lat, parkedAt.lon], trip?.startedAt ?? null);
+  const setLevel = ({ level, parkedAt, tripStartedAt }: SensingRequest) =>
+    module.setLevel(level, parkedAt && [parkedAt.lat, parkedAt.lon], tripStartedAt);
 
   async function beginRecording(request: SensingRequest): Promise<SensingResult> {
     if (!(await mayTakeFixes())) return 'notPermitted';

@@ -6,7 +6,7 @@ export interface SensingRequest {
   /** Where the car was left, so that leaving it can wake the app. */
   parkedAt: Position | null;
   /** For the lock screen and the ongoing notification. Null unless recording. */
-  trip: { startedAt: number; distanceM: number } | null;
+  tripStartedAt: number | null;
 }
 
 /** `needsForeground`: the system will not let location begin until the app is on screen. */
