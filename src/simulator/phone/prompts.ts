@@ -14,7 +14,7 @@ export function willPrompt(system: SystemSettings, kind: PermissionKind): boolea
   if (kind === 'motion' && !system.hasMotionSensor) return false;
   if (system.platform === 'ios') {
     if (kind !== 'always') return status === 'undetermined';
-    return system.locationServicesOn && system.location === 'whileUsing' && system.refusals.always === 0;
+    return status === 'undetermined' && system.location === 'whileUsing' && system.refusals.always === 0;
   }
   if (system.refusals[kind] >= ANDROID_REFUSAL_LIMIT) return false;
   if (kind === 'always') return system.location === 'whileUsing' || system.location === 'once';
