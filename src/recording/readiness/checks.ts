@@ -25,8 +25,8 @@ export function listChecks(mode: RecordingMode, phone: PermissionSnapshot, spent
   ];
 
   if (mode !== 'auto') {
-    // Under While Using, "Tap to start" is the car's only way to begin a trip on Android.
-    const needsNotice = mode === 'carconnect' && phone.platform === 'android' && !has('always');
+    // Under While Using, "Tap to start" is the car's only way to begin a trip.
+    const needsNotice = mode === 'carconnect' && !has('always');
     const motion = phone.hasMotionSensor ? [permission('motion', 'comfort')] : [];
     return [...location, permission('notifications', needsNotice ? 'mode' : 'comfort'), ...motion];
   }
