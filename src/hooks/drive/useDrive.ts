@@ -14,10 +14,16 @@ export interface Drive {
 /** The drive that the route's `tripId` names, or null if there is none. Reading it ends its being new. */
 export function useDrive() {
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const { trips } = useServices();
-  const query = useTripQuery(['drive', tripId], async (store): Promise<Drive | null> => {
-    const [trip, route, events] = await Promise.all([store.get(tripId), store.route(tripId), store.events(tripId)]);
-    return trip && { trip, route, events: costEvents(events) };
+  const { trips, queryClient } = useServices();
+  const query = useTripQuery(['drive', tripId], async (): Promise<Drive | null> => {
+    const trip = await trips.get(tripId);
+    if (!trip) return null;
+    // Slow to read and never changing, so it is not read again when the trip is seen, synced or marked.
+    const track = await queryClient.ensureQueryData({
+      queryKey: ['track', tripId],
+      queryFn: async () => ({ route: await trips.route(tripId), events: costEvents(await trips.events(tripId)) }),
+    });
+    return { trip, ...track };
   });
 
   const isNew = query.data?.trip.isNew;

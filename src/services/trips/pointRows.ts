@@ -24,21 +24,26 @@ export async function selectPoints(queries: Queries, tripId: string): Promise<Tr
   return rows.map((row) => ({ ...row, isEstimated: row.isEstimated === 1 }));
 }
 
-/** Thinned inside SQLite. A leg is estimated when any of the legs that it stands for was. */
+/**
+ * Thinned inside SQLite, by hopping along the key: numbering every row takes several times as long.
+ * A leg is estimated when any of the legs that it stands for was.
+ */
 export async function selectRoute(queries: Queries, tripId: string): Promise<RoutePoint[]> {
-  const rows = await queries.all<Omit<RoutePoint, 'isEstimated'> & { estimates: number }>(
-    `WITH size AS (SELECT count(*) AS total FROM track_points WHERE trip_id = ?1)
-     SELECT t, lat, lon, estimates FROM size, (
-       SELECT t, lat, lon, row_number() OVER so_far AS place, sum(is_estimated) OVER so_far AS estimates
-       FROM track_points WHERE trip_id = ?1 WINDOW so_far AS (ORDER BY t ROWS UNBOUNDED PRECEDING)
-     )
-     WHERE place <= ${OPENING_POINTS} OR place = total
-       OR place % (total / ${MAX_ROUTE_POINTS - OPENING_POINTS} + 1) = 0
-     ORDER BY t`,
-    [tripId],
+  const points = 'FROM track_points WHERE trip_id = ?1';
+  const [size] = await queries.all<{ total: number }>(`SELECT count(*) AS total ${points}`, [tripId]);
+  const skipped = Math.floor((size?.total ?? 0) / (MAX_ROUTE_POINTS - OPENING_POINTS));
+  const rows = await queries.all<Omit<RoutePoint, 'isEstimated'> & { isEstimated: number }>(
+    `WITH RECURSIVE
+       opening (at) AS (SELECT t ${points} ORDER BY t LIMIT ${OPENING_POINTS}),
+       hops (at) AS (
+         SELECT max(at) FROM opening
+         UNION ALL SELECT (SELECT t ${points} AND t > at ORDER BY t LIMIT 1 OFFSET ?2) FROM hops WHERE at NOT NULL
+       ),
+       kept (at) AS (SELECT at FROM opening UNION SELECT at FROM hops WHERE at NOT NULL UNION SELECT max(t) ${points}),
+       legs AS (SELECT at, lag(at, 1, at - 1) OVER (ORDER BY at) AS since FROM kept)
+     SELECT t, lat, lon, EXISTS (SELECT 1 ${points} AND t > since AND t <= at AND is_estimated) AS isEstimated
+     FROM legs CROSS JOIN track_points ON trip_id = ?1 AND t = at ORDER BY at`,
+    [tripId, skipped],
   );
-  return rows.map(({ estimates, ...point }, i) => ({
-    ...point,
-    isEstimated: estimates > (rows[i - 1]?.estimates ?? 0),
-  }));
+  return rows.map((row) => ({ ...row, isEstimated: row.isEstimated === 1 }));
 }
