@@ -10,7 +10,7 @@ import { useTripControl } from '@/hooks/home/useTripControl';
 
 export default function HomeScreen() {
   const { common, home } = useAppearance().words;
-  const { live, isStorageFailing, canToggle, isBusy, toggle } = useTripControl();
+  const { isRecording, isStorageFailing, canToggle, isBusy, toggle } = useTripControl();
   return (
     <Screen
       isTab
@@ -18,9 +18,9 @@ export default function HomeScreen() {
       footer={
         <Button
           size="large"
-          look={live ? 'destructive' : 'filled'}
-          icon={live ? 'stop' : 'play'}
-          label={live ? home.stop : home.start}
+          look={isRecording ? 'destructive' : 'filled'}
+          icon={isRecording ? 'stop' : 'play'}
+          label={isRecording ? home.stop : home.start}
           disabled={!canToggle}
           busy={isBusy}
           onPress={toggle}
@@ -28,10 +28,10 @@ export default function HomeScreen() {
       }
     >
       {isStorageFailing && <Banner icon="save-outline" tone="bad" {...home.storageFailing} />}
-      {live && <LivePanel trip={live} />}
+      {isRecording && <LivePanel />}
       <ReadinessBanner />
       <WeekCard />
-      <ModeRow isRecording={live !== null} />
+      <ModeRow isRecording={isRecording} />
       <LeaguePositionCard />
       <WeeklyRecapLink />
     </Screen>

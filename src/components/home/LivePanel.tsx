@@ -1,13 +1,15 @@
 import { Card, Chip, Figure, Txt, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
+import { useRecorderStatus } from '@/hooks/recording/useRecorderStatus';
 import { useNow } from '@/hooks/useNow';
-import type { LiveTrip } from '@/services/recorder/types';
 import { stopwatch } from './stopwatch';
 
-export function LivePanel({ trip }: { trip: LiveTrip }) {
+export function LivePanel() {
   const { palette, words, formats } = useAppearance();
   const { live } = words.home;
   const now = useNow(1000);
+  const trip = useRecorderStatus((status) => status.live);
+  if (!trip) return null;
   return (
     <Card style={{ borderColor: palette.accent }}>
       <Wrap gap="sm">

@@ -3,22 +3,23 @@ import { showToast } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useReadiness } from '../recording/useReadiness';
-import { useObservable } from '../useObservable';
+import { useIsRecording, useRecorderStatus } from '../recording/useRecorderStatus';
 
 export function useTripControl() {
   const { recorder } = useServices();
   const { words } = useAppearance();
-  const { live, isStorageFailing } = useObservable(recorder.status);
+  const isRecording = useIsRecording();
+  const isStorageFailing = useRecorderStatus((status) => status.isStorageFailing);
   const { canRecord } = useReadiness();
   const command = useMutation({
     mutationFn: (order: 'start' | 'stop') => recorder.command(order, 'manual'),
     onError: () => showToast(words.common.saveFailed, 'bad'),
   });
   return {
-    live,
+    isRecording,
     isStorageFailing,
-    canToggle: live !== null || canRecord,
+    canToggle: isRecording || canRecord,
     isBusy: command.isPending,
-    toggle: () => command.mutate(live ? 'stop' : 'start'),
+    toggle: () => command.mutate(isRecording ? 'stop' : 'start'),
   };
 }
