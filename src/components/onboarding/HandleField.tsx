@@ -7,7 +7,7 @@ export function HandleField({ form, onSubmit }: { form: SignUpForm; onSubmit: ()
   return (
     <Field
       label={handle.label}
-      help={handle.help}
+      help={form.handleHelp}
       error={form.handleError}
       value={form.handle}
       onChangeText={form.changeHandle}

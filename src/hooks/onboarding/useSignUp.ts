@@ -1,5 +1,5 @@
 import { handleSchema } from '@driving-tracker/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -10,7 +10,9 @@ import { findHandleFault } from './findHandleFault';
 export function useSignUp() {
   const { account, settings } = useServices();
   const { words } = useAppearance();
-  const [handle, setHandle] = useState('');
+  const knownHandle = useQuery({ queryKey: ['knownHandle'], queryFn: account.knownHandle, gcTime: 0 }).data;
+  const [edited, setEdited] = useState<string | null>(null);
+  const handle = edited ?? knownHandle ?? '';
   const [wasChecked, setWasChecked] = useState(false);
   const creation = useMutation({
     async mutationFn() {
@@ -31,9 +33,10 @@ export function useSignUp() {
 
   return {
     handle,
+    handleHelp: knownHandle ? words.onboarding.handle.known(knownHandle) : words.onboarding.handle.help,
     handleError: shownFault && words.onboarding.handle[shownFault],
     changeHandle: (typed: string) => {
-      setHandle(typed);
+      setEdited(typed);
       creation.reset();
     },
     checkHandle,

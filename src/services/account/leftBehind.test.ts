@@ -36,9 +36,9 @@ it('leaves nothing in the log after the account is deleted', async () => {
   expect(await loggedPages()).toBe(0);
 });
 
-it('forgets the handle of a failed sign-up when the account is deleted', async () => {
+it('forgets the key of a failed sign-up when the account is deleted', async () => {
   const { phone, services } = await openSignedUpApp();
-  await phone.device.secrets.setItem('account.signUpKey', 'Taken key');
+  await phone.device.secrets.setItem('account.signUpKey', 'a-key');
   await services.account.delete();
   expect(await phone.device.secrets.getItem('account.signUpKey')).toBeNull();
 });

@@ -24,18 +24,34 @@ test('a sign-up whose reply was lost is repeated with the same key, even after a
   expect(signUp.mock.calls[1]).toEqual([{ handle: 'Mika', signUpKey: signUp.mock.calls[0][0].signUpKey }]);
 });
 
-test.each([
-  ['mika', 0],
-  ['Other', 1],
-])('after a reinstall that left a token, the handle %s makes %i new accounts', async (handle, count) => {
+async function openReinstalledApp() {
   const app = await openSignedUpApp();
   const { keyValue } = app.phone.device;
   await app.restart(async () => Promise.all((await keyValue.getAllKeys()).map((key) => keyValue.removeItem(key))));
   expect(app.services.account.identity.get()).toBeNull();
-  const signUp = vi.spyOn(app.server, 'signUp');
-  await app.services.account.signUp(handle);
-  expect(signUp).toHaveBeenCalledTimes(count);
-  expect(app.services.account.identity.get()).not.toBeNull();
+  return app;
+}
+
+test.each(['in good standing', 'suspended'])('after a reinstall, an account %s is taken up again', async (standing) => {
+  const { server, services } = await openReinstalledApp();
+  if (standing === 'suspended') vi.spyOn(server, 'profile').mockRejectedValue(new ApiError('suspended'));
+  const signUp = vi.spyOn(server, 'signUp');
+  expect(await services.account.knownHandle()).toBe('Mika');
+  await services.account.signUp('mika');
+  expect(signUp).not.toHaveBeenCalled();
+  expect(services.account.identity.get()).toEqual({ userId: STAND_IN_CREDENTIALS.userId, handle: 'Mika' });
+});
+
+test('after a reinstall, the old account is deleted only once a new handle has been granted', async () => {
+  const { server, services } = await openReinstalledApp();
+  const deleteAccount = vi.spyOn(server, 'deleteAccount');
+  await expect(services.account.signUp('taken')).rejects.toThrow();
+  vi.spyOn(server, 'signUp').mockImplementationOnce(async () => {
+    expect(deleteAccount).not.toHaveBeenCalled();
+    return { ...STAND_IN_CREDENTIALS, token: 'another-token' };
+  });
+  await services.account.signUp('Other');
+  await vi.waitFor(() => expect(deleteAccount).toHaveBeenCalledOnce());
 });
 
 test('a 401 leads to onboarding, keeps the trips and never uploads them to the next account', async () => {
@@ -74,7 +90,7 @@ test('deleting offline empties the phone at once, and tells the server after a r
   await app.services.account.delete();
   expect(await app.services.trips.list({ limit: 1 })).toEqual([]);
   expect((await keyValue.getAllKeys()).filter((key) => /^(account|sync|boards|settings)/.test(key))).toEqual([]);
-  expect(await secrets.getItem('account.token')).toBeNull();
+  expect([await secrets.getItem('account.token'), await app.services.account.knownHandle()]).toEqual([null, null]);
   expect(app.server.memory.summaries.size).toBe(1);
 
   await app.restart(async () => app.phone.isOnline.set(true));

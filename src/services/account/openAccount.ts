@@ -7,11 +7,10 @@ import { interceptApi } from '../api/interceptApi';
 import type { Api } from '../api/types';
 import type { Device } from '../device.types';
 import { openStoredValue } from '../storage/storedValue';
-import { createDeletions } from './deletions';
-import { createKeychain } from './keychain';
+import { openDeletions } from './deletions';
+import { createKeychain, type Identity } from './keychain';
 
 const identitySchema = z.object({ userId: z.string(), handle: z.string() });
-export type Identity = z.infer<typeof identitySchema>;
 
 export const isSameHandle = (typed: string, handle: string) =>
   handleSchema.safeParse(typed).data?.toLowerCase() === handle.toLowerCase();
@@ -30,7 +29,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
   const isErasing = await openStoredValue(device.keyValue, 'account.isErasing', z.boolean(), false);
   const keychain = createKeychain(device.secrets);
   const apiFor = (token: string) => connect(async () => token);
-  const deletions = createDeletions(device, keychain, apiFor);
+  const deletions = await openDeletions(device, keychain, apiFor);
   const signOuts = createEmitter();
   const inTurn = createSerial();
 
@@ -47,6 +46,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     await returnToOnboarding();
     await identity.reset();
     await detachPhone();
+    await keychain.owner.clear();
   }
 
   const api = interceptApi(connect(readToken), async (call) => {
@@ -60,42 +60,48 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
   });
 
   /** iOS keeps the keychain when an app is removed, so the same handle can take up its account again. */
-  async function reclaim(handle: string): Promise<Credentials | null> {
-    const token = await keychain.token.read();
-    if (token === null) return null;
-    try {
-      const profile = await apiFor(token).profile();
-      return isSameHandle(handle, profile.handle) ? { userId: profile.userId, token } : null;
-    } catch (error) {
-      if (failedWith(error, 'unauthorized')) return null;
-      throw error;
-    }
+  async function reclaim(handle: string, token: string): Promise<(Identity & Credentials) | null> {
+    const owner = await apiFor(token)
+      .profile()
+      .catch((error: unknown) => {
+        if (failedWith(error, 'unauthorized')) return null;
+        // The server shows a suspended driver nothing, and they may still record.
+        if (failedWith(error, 'suspended')) return keychain.owner.read();
+        throw error;
+      });
+    return owner && isSameHandle(handle, owner.handle) ? { userId: owner.userId, handle: owner.handle, token } : null;
   }
 
-  async function register(handle: string): Promise<Credentials> {
-    const [savedHandle, savedKey] = (await keychain.signUpKey.read())?.split(' ') ?? [];
-    const signUpKey = savedHandle === handle && savedKey ? savedKey : device.newId();
-    await keychain.signUpKey.write(`${handle} ${signUpKey}`);
-    return connect(readToken).signUp({ handle, signUpKey });
+  /** After a lost reply the saved key gets the same account, under whichever handle is typed now. */
+  async function register(handle: string): Promise<Identity & Credentials> {
+    const signUpKey = (await keychain.signUpKey.read()) ?? device.newId();
+    await keychain.signUpKey.write(signUpKey);
+    return { ...(await connect(readToken).signUp({ handle, signUpKey })), handle };
+  }
+
+  /** Without its token the old account could never be reached or deleted, so it goes now. */
+  async function replaceToken(oldToken: string | null, token: string) {
+    await identity.reset();
+    await detachPhone();
+    await keychain.owner.clear();
+    if (oldToken !== null) await deletions.add(oldToken);
+    await keychain.token.write(token);
+    void deletions.run();
   }
 
   async function signUp(typed: string) {
     const handle = checked(handleSchema, typed);
-    const abandoned = identity.get();
-    if (abandoned && isSameHandle(handle, abandoned.handle)) return;
+    const current = identity.get();
+    if (current && isSameHandle(handle, current.handle)) return;
     // The handle may still be held by an account that was deleted while offline.
     await deletions.run();
-    const { userId, token } = (await reclaim(handle)) ?? (await register(handle));
-    // The driver went back in onboarding and chose another handle.
-    const oldToken = abandoned && (await keychain.token.read());
-    await identity.reset();
-    await detachPhone();
-    await keychain.token.write(token);
-    await identity.update(() => ({ userId, handle }));
+    const oldToken = await keychain.token.read();
+    const reclaimed = oldToken === null ? null : await reclaim(handle, oldToken);
+    const { token, ...owner } = reclaimed ?? (await register(handle));
+    if (token !== oldToken) await replaceToken(oldToken, token);
+    await keychain.owner.write(owner);
+    await identity.update(() => owner);
     await keychain.signUpKey.clear();
-    if (!oldToken || oldToken === token) return;
-    await deletions.add(oldToken);
-    void deletions.run();
   }
 
   async function finishErasing() {
@@ -104,6 +110,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     await identity.reset();
     await erasePhone();
     await keychain.token.clear();
+    await keychain.owner.clear();
     await keychain.signUpKey.clear();
     await isErasing.reset();
     void deletions.run();
@@ -118,6 +125,8 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
 
   const account = {
     identity: identity as Observable<Identity | null>,
+    /** The handle of an account that this phone still has the token for. Signing up with another deletes it. */
+    knownHandle: async () => (await keychain.owner.read())?.handle ?? null,
     /** Safe to repeat, also after a lost reply. Rejects with an `ApiError`. */
     signUp: (handle: string) =>
       inTurn(async () => {
@@ -130,9 +139,15 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     onSignedOut: signOuts.subscribe,
   };
 
-  /** Finishes what a kill interrupted. If that fails, the next start tries again. */
-  async function resume() {
+  async function restoreIdentity() {
+    const owner = await keychain.owner.read();
+    await identity.update(() => owner);
+  }
+
+  /** Finishes what a kill interrupted, and mends an unreadable identity. If that fails, the next start tries again. */
+  async function resume(isOnboarded: boolean) {
     if (isErasing.get()) await inTurn(finishErasing).catch(() => undefined);
+    else if (isOnboarded && identity.get() === null) await restoreIdentity().catch(() => undefined);
     void deletions.run();
   }
 

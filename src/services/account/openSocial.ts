@@ -1,10 +1,11 @@
+import { inviteCodeSchema } from '@driving-tracker/contract';
 import type { QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
 import { ApiError } from '../api/ApiError';
 import { createHttpApi } from '../api/httpApi';
 import { interceptApi } from '../api/interceptApi';
 import type { Api } from '../api/types';
 import { createLocalPush } from '../push/localPush';
+import { readAgain } from '../queryClient';
 import { openStoredValue } from '../storage/storedValue';
 import { openBoards, SERVER_QUERIES } from '../sync/boards';
 import { openSync, type SyncSources } from '../sync/openSync';
@@ -19,18 +20,17 @@ interface Parts extends SyncSources {
 /** Everything that talks to the server. */
 export async function openSocial({ queryClient, erasePhone, standInApi, ...sources }: Parts) {
   const { device, settings, trips } = sources;
-  const pendingInvite = await openStoredValue(device.keyValue, 'friends.pendingInvite', z.string().nullable(), null);
-  const serverQueries = { queryKey: [SERVER_QUERIES] };
-
-  async function refreshBoards() {
-    // Invalidating alone would accept a board's first reply, though it was asked for before the change.
-    await queryClient.cancelQueries(serverQueries);
-    await queryClient.invalidateQueries(serverQueries);
-  }
+  const pendingInvite = await openStoredValue(
+    device.keyValue,
+    'friends.pendingInvite',
+    inviteCodeSchema.nullable(),
+    null,
+  );
+  const refreshBoards = () => readAgain(queryClient, SERVER_QUERIES);
 
   async function forgetServer() {
     await Promise.all([sync.reset(), ...Object.values(boards).map((board) => board.reset())]);
-    queryClient.removeQueries(serverQueries);
+    queryClient.removeQueries({ queryKey: [SERVER_QUERIES] });
   }
 
   const { account, api, resume, stop } = await openAccount({
@@ -54,7 +54,7 @@ export async function openSocial({ queryClient, erasePhone, standInApi, ...sourc
   const boards = await openBoards(device, api);
   const sync = await openSync({ ...sources, api, identity: account.identity, onSent: () => void refreshBoards() });
   const stopWatching = device.isOnline.subscribe(() => void refreshBoards());
-  await resume();
+  await resume(settings.get().isOnboarded);
 
   return {
     api,

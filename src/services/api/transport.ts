@@ -6,7 +6,7 @@ import { ApiError } from './ApiError';
 // Short, because iOS gives a background wake about half a minute.
 const TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
-const MAX_RETRY_AFTER_MS = 3_600_000;
+export const MAX_RETRY_AFTER_MS = 3_600_000;
 
 export type Network = Pick<Device, 'apiUrl' | 'fetch' | 'clock'>;
 

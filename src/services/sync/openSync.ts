@@ -8,7 +8,7 @@ import type { Recorder } from '../recorder/types';
 import type { SettingsStore } from '../settings/settings';
 import type { TripStore } from '../trips/types';
 import { openLastTold } from './lastTold';
-import { createRetrier } from './retrier';
+import { openRetrier } from './retrier';
 import { openSummaryQueue, type QueueEntry } from './summaryQueue';
 
 export interface SyncSources {
@@ -52,7 +52,7 @@ export async function openSync({ device, settings, trips, recorder, billing, api
     };
   }
 
-  const retrier = createRetrier(device, async () => {
+  const retrier = await openRetrier(device, 'sync.pausedUntil', async () => {
     if (!identity.get()) return;
     await queue.rebuild();
     try {
@@ -67,7 +67,7 @@ export async function openSync({ device, settings, trips, recorder, billing, api
   const subscriptions = [
     ...[identity, settings, billing.entitlement, trips].map((source) => source.subscribe(() => void retrier.run())),
     recorder.onNews(async ({ type }) => {
-      if (type === 'startRefused') return;
+      if (type !== 'started' && type !== 'finished' && type !== 'discarded') return;
       const sending = presence.reset().then(retrier.run, retrier.run);
       // In the background the app runs only while this is awaited. On screen, Stop must not wait for a network.
       if (!device.isForeground.get()) await sending;

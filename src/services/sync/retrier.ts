@@ -1,6 +1,9 @@
+import { z } from 'zod';
 import { createSerial } from '@/utils/serial';
 import { retryAfterOf } from '../api/ApiError';
+import { MAX_RETRY_AFTER_MS } from '../api/transport';
 import type { Device } from '../device.types';
+import { openStoredValue } from '../storage/storedValue';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 15 * 60_000;
@@ -16,11 +19,16 @@ export interface Retrier {
   stop: () => void;
 }
 
-/** Repeats a task until it succeeds: after a backoff, on reconnecting and on coming to the foreground. */
-export function createRetrier(
-  { clock, isOnline, isForeground }: Pick<Device, 'clock' | 'isOnline' | 'isForeground'>,
+/**
+ * Repeats a task until it succeeds: after a backoff, on reconnecting and on coming to the foreground.
+ * A pause is stored under `pauseKey`, since each background wake may be a new process.
+ */
+export async function openRetrier(
+  { clock, keyValue, isOnline, isForeground }: Pick<Device, 'clock' | 'keyValue' | 'isOnline' | 'isForeground'>,
+  pauseKey: string,
   task: () => Promise<void>,
-): Retrier {
+): Promise<Retrier> {
+  const storedPause = await openStoredValue(keyValue, pauseKey, z.number(), 0);
   const inTurn = createSerial();
   let waitingTurn: Promise<void> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -28,32 +36,45 @@ export function createRetrier(
   let pausedUntil = 0;
   let isStopped = false;
 
-  function retryAfter(error: unknown) {
+  function runAfter(waitMs: number) {
+    timer = setTimeout(() => {
+      pausedUntil = 0;
+      void run();
+    }, waitMs);
+  }
+
+  async function retryAfter(error: unknown) {
     const pauseMs = retryAfterOf(error) ?? 0;
-    pausedUntil = pauseMs > 0 ? clock.now() + pauseMs : 0;
     if (isStopped || (!isOnline.get() && pauseMs === 0)) return;
-    timer = setTimeout(
-      () => {
-        pausedUntil = 0;
-        void run();
-      },
-      Math.max(pauseMs, backoffMs(failures++)),
-    );
+    runAfter(Math.max(pauseMs, backoffMs(failures++)));
+    if (pauseMs === 0) return;
+    pausedUntil = clock.now() + pauseMs;
+    // On a full disk it holds for this process only.
+    await storedPause.update(() => pausedUntil).catch(() => undefined);
   }
 
   async function attempt() {
     waitingTurn = null;
     if (isStopped || clock.now() < pausedUntil) return;
     clearTimeout(timer);
+    pausedUntil = 0;
     try {
+      if (storedPause.get() !== 0) await storedPause.reset();
       await task();
       failures = 0;
     } catch (error) {
-      retryAfter(error);
+      await retryAfter(error);
     }
   }
 
   const run = () => (waitingTurn ??= inTurn(attempt));
+
+  // More than the longest pause means that the clock has been set back.
+  const pauseLeftMs = storedPause.get() - clock.now();
+  if (pauseLeftMs > 0 && pauseLeftMs <= MAX_RETRY_AFTER_MS) {
+    pausedUntil = storedPause.get();
+    runAfter(pauseLeftMs);
+  }
 
   const subscriptions = [isOnline, isForeground].map((condition) =>
     condition.subscribe(() => {

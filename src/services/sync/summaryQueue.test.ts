@@ -126,6 +126,41 @@ test('Retry-After is honoured, even across a reconnection', async () => {
   expect(server.memory.summaries.size).toBe(1);
 });
 
+async function restartWhilePaused(elapsedMs: number) {
+  const app = await openSignedUpApp();
+  vi.useFakeTimers();
+  vi.spyOn(app.server, 'sendSummary').mockRejectedValueOnce(new ApiError('rate_limited', 'Wait', 60_000));
+  await app.addTrip();
+  await app.services.sync.flush();
+  await app.restart(async () => app.phone.clock.set(app.phone.clock.now() + elapsedMs));
+  return app.server.memory.summaries;
+}
+
+test('Retry-After outlasts a restart', async () => {
+  const summaries = await restartWhilePaused(20_000);
+  await vi.advanceTimersByTimeAsync(39_000);
+  expect(summaries.size).toBe(0);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(summaries.size).toBe(1);
+});
+
+test('a clock that is set back does not stretch the pause', async () => {
+  expect((await restartWhilePaused(-86_400_000)).size).toBe(1);
+});
+
+test('a long backlog costs two writes of the queue and one refresh of the boards', async () => {
+  const { phone, server, services, addTrip } = await openSignedUpApp();
+  for (let count = 0; count < 40; count++) await addTrip();
+  const write = vi.spyOn(phone.device.keyValue, 'setItem');
+  const refresh = vi.spyOn(services.queryClient, 'invalidateQueries');
+  await services.sync.flush();
+  await services.sync.flush();
+  expect(server.memory.summaries.size).toBe(40);
+  expect(write).toHaveBeenCalledTimes(2);
+  await vi.waitFor(() => expect(refresh).toHaveBeenCalledWith({ queryKey: ['server'] }));
+  expect(refresh.mock.calls.filter(([filter]) => filter?.queryKey?.[0] === 'server')).toHaveLength(1);
+});
+
 test('a failing server is tried less and less often, but never given up on', async () => {
   const { server, services, addTrip } = await openSignedUpApp();
   vi.useFakeTimers();

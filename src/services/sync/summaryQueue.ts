@@ -65,15 +65,13 @@ export async function openSummaryQueue({ device, trips, api, onSent }: Parts) {
     await trips.markSynced(trip, device.clock.now(), rank);
   }
 
-  /** Rejects when something is left to try again. */
-  async function drain() {
+  async function deliverAll(delivered: Set<QueueEntry>) {
     let postponed: Error | null = null;
     for (const entry of entries.get().filter(({ refusal }) => refusal === null)) {
       if (!entries.get().includes(entry)) continue;
       try {
         await deliver(entry);
-        onSent();
-        await entries.update((current) => current.filter((other) => other !== entry));
+        delivered.add(entry);
       } catch (error) {
         if (isRefusal(error)) await setAside(entry, error);
         // It becomes true by waiting, and need not hold up the others.
@@ -82,6 +80,20 @@ export async function openSummaryQueue({ device, trips, api, onSent }: Parts) {
       }
     }
     if (postponed) throw postponed;
+  }
+
+  /** Rejects when something is left to try again. However long the backlog, the boards are fetched again once. */
+  async function drain() {
+    const delivered = new Set<QueueEntry>();
+    try {
+      await deliverAll(delivered);
+    } finally {
+      if (delivered.size > 0) onSent();
+      await entries.update((current) => {
+        const left = current.filter((entry) => !delivered.has(entry));
+        return left.length === current.length ? current : left;
+      });
+    }
   }
 
   function setAside(entry: QueueEntry, error: unknown) {

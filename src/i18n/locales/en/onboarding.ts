@@ -7,6 +7,7 @@ export const onboarding = {
   handle: {
     label: 'Handle',
     help: 'Your public name: 3–20 letters, digits or _',
+    known: (handle: string) => `Keep ${handle} to carry on with your account. Another handle deletes it.`,
     tooShort: 'A handle has at least 3 characters.',
     tooLong: 'A handle has at most 20 characters.',
     badCharacters: 'Use only the letters A to Z, digits and underscores.',

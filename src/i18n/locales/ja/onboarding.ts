@@ -9,6 +9,8 @@ export const onboarding: Dictionary['onboarding'] = {
   handle: {
     label: 'ハンドル名',
     help: 'ほかのドライバーに表示されます。英数字とアンダースコアで3〜20文字。',
+    known: (handle) =>
+      `${handle} のままなら今のアカウントを引き継げます。別の名前にすると今のアカウントは削除されます。`,
     tooShort: '3文字以上で入力してください。',
     tooLong: '20文字以内で入力してください。',
     badCharacters: '使えるのは英数字とアンダースコアだけです。',
