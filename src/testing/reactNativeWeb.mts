@@ -31,7 +31,7 @@ export const reactNativeWeb = {
     alias: [
       { find: /^@\//, replacement: fileURLToPath(new URL('../', import.meta.url)) },
       { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^expo-router$/, replacement: standIn('router.tsx') },
+      { find: /^expo-router$/, replacement: standIn('router.ts') },
       { find: /^@shopify\/flash-list$/, replacement: standIn('flashList.ts') },
       { find: /^fontfaceobserver$/, replacement: standIn('fontFaceObserver.ts') },
       { find: /^.*\/webUtils(\.web)?(\.js)?$/, replacement: standIn('reanimatedWebUtils.ts') },

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { vi } from 'vitest';
 
 export const router = {
@@ -16,9 +15,3 @@ export const useRouter = () => router;
 export const usePathname = () => route.pathname;
 export const useLocalSearchParams = () => route.params;
 export const useIsFocused = () => true;
-export const useFocusEffect = (effect) => useEffect(effect, [effect]);
-
-export function Redirect({ href }) {
-  useEffect(() => void router.replace(href), [href]);
-  return null;
-}
