@@ -19,6 +19,7 @@ export default function PaywallScreen() {
   return (
     <Screen
       title={common.premium}
+      isFooterTall
       footer={isPremium ? <Button label={common.done} onPress={goBack} /> : <PurchaseOptions />}
     >
       <Txt role="heading" size="title" ink="accentInk">

@@ -1,9 +1,10 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
 import { dictionaries, type Dictionary, type Language } from '@/i18n';
 import { createFormats, type Formats } from '@/i18n/formats';
 import type { Settings } from '@/services/settings/settings';
-import { palettes, type Palette } from '@/theme';
+import { LARGE_TEXT_SCALE, palettes, type Palette } from '@/theme';
 
 interface Appearance {
   scheme: 'dark' | 'light';
@@ -11,6 +12,9 @@ interface Appearance {
   language: Language;
   words: Dictionary;
   formats: Formats;
+  textScale: number;
+  /** What stands side by side is then stacked. */
+  hasLargeText: boolean;
 }
 
 interface Props {
@@ -25,6 +29,7 @@ const AppearanceContext = createContext<Appearance | null>(null);
 export function AppearanceProvider({ theme, language, units, children }: Props) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+  const textScale = useTextScale();
   const appearance = useMemo(
     () => ({
       scheme,
@@ -32,8 +37,10 @@ export function AppearanceProvider({ theme, language, units, children }: Props) 
       language,
       words: dictionaries[language],
       formats: createFormats(language, units),
+      textScale,
+      hasLargeText: textScale >= LARGE_TEXT_SCALE,
     }),
-    [scheme, language, units],
+    [scheme, language, units, textScale],
   );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

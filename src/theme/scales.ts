@@ -11,15 +11,20 @@ export const DISABLED_OPACITY = 0.45;
 
 export type Weight = 400 | 500 | 600 | 700;
 
+export const LARGE_TEXT_SCALE = 1.2;
+/** A title never scrolls away, so it must leave room for what does. */
+export const TITLE_MAX_SCALE = 1.3;
+
+/** Text follows the phone's text size up to `maxScale`. What is large already grows less, as on both systems. */
 export const typeScale = {
-  hero: { fontSize: 48, lineHeight: 56, weight: 700 },
-  display: { fontSize: 36, lineHeight: 44, weight: 700 },
-  title: { fontSize: 26, lineHeight: 34, weight: 700 },
-  heading: { fontSize: 22, lineHeight: 30, weight: 700 },
-  subheading: { fontSize: 18, lineHeight: 26, weight: 600 },
-  body: { fontSize: 16, lineHeight: 24, weight: 400 },
-  small: { fontSize: 14, lineHeight: 20, weight: 400 },
-  caption: { fontSize: 12, lineHeight: 18, weight: 500 },
-} as const satisfies Record<string, { fontSize: number; lineHeight: number; weight: Weight }>;
+  hero: { fontSize: 48, lineHeight: 56, weight: 700, maxScale: 1 },
+  display: { fontSize: 36, lineHeight: 44, weight: 700, maxScale: 1.15 },
+  title: { fontSize: 26, lineHeight: 34, weight: 700, maxScale: 1.4 },
+  heading: { fontSize: 22, lineHeight: 30, weight: 700, maxScale: 1.6 },
+  subheading: { fontSize: 18, lineHeight: 26, weight: 600, maxScale: 1.8 },
+  body: { fontSize: 16, lineHeight: 24, weight: 400, maxScale: 2 },
+  small: { fontSize: 14, lineHeight: 20, weight: 400, maxScale: 2 },
+  caption: { fontSize: 12, lineHeight: 18, weight: 500, maxScale: 2 },
+} as const satisfies Record<string, { fontSize: number; lineHeight: number; weight: Weight; maxScale: number }>;
 
 export type TypeRole = keyof typeof typeScale;

@@ -27,7 +27,7 @@ export default function TabsLayout() {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, backgroundColor: palette.bar, borderColor: palette.line },
         tabBarLabel: ({ children, focused }) => (
-          <Txt size="caption" ink={focused ? 'accentInk' : 'softInk'} numberOfLines={1} allowFontScaling={false}>
+          <Txt size="caption" ink={focused ? 'accentInk' : 'softInk'} numberOfLines={1} maxScale={1}>
             {children}
           </Txt>
         ),

@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { DriveList } from '@/components/history/DriveList';
 import { IconButton, Screen } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
+import { useDriveList } from '@/hooks/history/useDriveList';
 
 export default function DrivesScreen() {
   const { common, history } = useAppearance().words;
   const [isEditing, setIsEditing] = useState(false);
-  const edit = (
+  const hasDrives = Boolean(useDriveList().drives?.length);
+  const edit = hasDrives && (
     <IconButton
       icon={isEditing ? 'checkmark' : 'create-outline'}
       label={isEditing ? common.done : history.edit}

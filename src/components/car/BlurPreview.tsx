@@ -21,7 +21,9 @@ export function BlurPreview({ photo, onTap }: { photo: Photo; onTap: (x: number,
   return (
     <View ref={frame} collapsable={false} style={[styles.frame, { aspectRatio: photo.width / photo.height }]}>
       <Tap aria-label={words.photo.tapToBlur} onPress={locate} style={styles.fill}>
-        <Image alt="" source={{ uri: dataUrlOf(photo) }} cachePolicy="none" contentFit="fill" style={styles.fill} />
+        <View aria-hidden style={styles.fill}>
+          <Image source={{ uri: dataUrlOf(photo) }} cachePolicy="none" contentFit="fill" style={styles.fill} />
+        </View>
       </Tap>
     </View>
   );

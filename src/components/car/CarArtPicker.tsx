@@ -1,12 +1,12 @@
 import { carArtIdSchema, type CarArtId } from '@driving-tracker/contract';
 import { StyleSheet, View } from 'react-native';
-import { Tap, Txt } from '@/components/ui';
+import { Icon, Tap, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space } from '@/theme';
 import { CarArt } from './CarArt';
 
 export function CarArtPicker({ value, onChange }: { value: CarArtId | null; onChange: (artId: CarArtId) => void }) {
-  const { palette, words } = useAppearance();
+  const { palette, words, hasLargeText } = useAppearance();
   const usual = { borderColor: palette.line, backgroundColor: palette.card };
   const chosen = { borderColor: palette.accent, backgroundColor: palette.accentWash };
   return (
@@ -17,7 +17,7 @@ export function CarArtPicker({ value, onChange }: { value: CarArtId | null; onCh
           role="radio"
           aria-checked={artId === value}
           onPress={() => onChange(artId)}
-          style={[styles.choice, artId === value ? chosen : usual]}
+          style={[styles.choice, hasLargeText && styles.wide, artId === value ? chosen : usual]}
         >
           <CarArt artId={artId} width={104} />
           <Txt
@@ -28,6 +28,11 @@ export function CarArtPicker({ value, onChange }: { value: CarArtId | null; onCh
           >
             {words.car.art[artId]}
           </Txt>
+          {artId === value && (
+            <View style={styles.mark}>
+              <Icon name="checkmark-circle" color={palette.accentInk} />
+            </View>
+          )}
         </Tap>
       ))}
     </View>
@@ -45,4 +50,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corner.card,
   },
+  wide: { flexBasis: '100%' },
+  mark: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
@@ -13,23 +13,29 @@ import { RouteCard } from './RouteCard';
 import { ScoreCard } from './ScoreCard';
 import { TripActionSheet } from './TripActionSheet';
 
-/** The map stays put while the rest scrolls, so that a tapped event is always in sight. */
+/** A tapped event is always in sight: the map stays put, or is scrolled back to when large text needs its room. */
 export function DriveDetail({ drive }: { drive: Drive }) {
-  const { words } = useAppearance();
+  const { words, hasLargeText } = useAppearance();
   const router = useRouter();
   const { trip, events } = drive;
   const actions = useTripActions(trip, () => router.dismissTo('/drives'));
   const [focusIndex, setFocusIndex] = useState(-1);
   const focus = events[focusIndex];
+  const scroller = useRef<ScrollView>(null);
+  const map = <RouteCard drive={drive} focus={focus && { event: focus, clear: () => setFocusIndex(-1) }} />;
+
+  function showOnMap(index: number) {
+    setFocusIndex(index);
+    if (hasLargeText) scroller.current?.scrollTo({ y: 0 });
+  }
   return (
     <>
-      <View style={styles.map}>
-        <RouteCard drive={drive} focus={focus && { event: focus, clear: () => setFocusIndex(-1) }} />
-      </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {!hasLargeText && <View style={styles.map}>{map}</View>}
+      <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
+        {hasLargeText && map}
         <ScoreCard trip={trip} />
         {trip.score !== null && (
-          <EventList events={events} focus={focus} onFocus={(event) => setFocusIndex(events.indexOf(event))} />
+          <EventList events={events} focus={focus} onFocus={(event) => showOnMap(events.indexOf(event))} />
         )}
         <Breakdown trip={trip} />
         <RowGroup>

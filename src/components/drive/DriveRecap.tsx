@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { LeaguePositionCard } from '@/components/league/LeaguePositionCard';
 import { StreakFigure } from '@/components/league/StreakFigure';
-import { Button, Row, RowGroup } from '@/components/ui';
+import { Row, RowGroup } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { Drive } from '@/hooks/drive/useDrive';
 import { useTripActions } from '@/hooks/drive/useTripActions';
@@ -27,7 +27,6 @@ export function DriveRecap({ drive }: { drive: Drive }) {
         <Row icon="list-outline" title={words.drive.seeDetail} onPress={() => router.push(`/drive/${trip.id}`)} />
       </RowGroup>
       <LeaguePositionCard trip={trip} />
-      <Button icon="share-outline" label={words.common.share} onPress={() => router.push(`/share?tripId=${trip.id}`)} />
       <Breakdown trip={trip} />
       <TripActionSheet question={actions.question} />
     </>

@@ -20,7 +20,7 @@ function EventRow({ event, isFocused, onPress }: { event: CostedEvent; isFocused
       <Row
         icon={isFocused ? 'locate' : EVENT_LOOKS[event.type].icon}
         title={words.drive.events[event.type]}
-        help={when}
+        help={isFocused ? `${when} · ${words.drive.events.shown}` : when}
         trailing={<Txt weight={600}>{signed(-event.points)}</Txt>}
       />
     </Tap>

@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function RouteCard({ drive: { trip, route, events }, focus }: Props) {
-  const { words, formats } = useAppearance();
+  const { words, formats, hasLargeText } = useAppearance();
   const { map, events: eventWords } = words.drive;
   const height = Math.round(useWindowDimensions().height * MAP_SHARE_OF_SCREEN);
   if (!hasPoints(route)) {
@@ -47,7 +47,15 @@ export function RouteCard({ drive: { trip, route, events }, focus }: Props) {
       <View accessible role="img" aria-label={label}>
         <RouteMap route={route} events={events} focus={focus?.event ?? null} height={height} />
       </View>
-      {focus && <Button look="inset" size="small" label={map.wholeRoute} onPress={focus.clear} style={styles.reset} />}
+      {focus && (
+        <Button
+          look="inset"
+          size="small"
+          label={map.wholeRoute}
+          onPress={focus.clear}
+          style={hasLargeText ? styles.resetBeneath : styles.reset}
+        />
+      )}
       <View style={styles.legend}>
         <Key label={`${map.start} ${formats.time(trip.startedAt)}`}>
           <EndPin end="start" />
@@ -68,6 +76,7 @@ export function RouteCard({ drive: { trip, route, events }, focus }: Props) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   reset: { position: 'absolute', top: space.sm, right: space.sm },
+  resetBeneath: { margin: space.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

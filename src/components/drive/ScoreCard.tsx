@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Figure, Label, Txt } from '@/components/ui';
+import { Card, Figure, Label, Txt, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { space } from '@/theme';
 import type { FinishedTrip } from '@/types/trip';
@@ -10,17 +10,17 @@ import { verdictOn } from './verdict';
 const RING_SIZE = 104;
 
 export function ScoreCard({ trip, children }: { trip: FinishedTrip; children?: ReactNode }) {
-  const { words, formats } = useAppearance();
+  const { words, formats, hasLargeText } = useAppearance();
   return (
     <Card>
-      <View style={styles.score}>
+      <View style={[styles.score, !hasLargeText && styles.beside]}>
         <ScoreRing score={trip.score} size={RING_SIZE} />
-        <View style={styles.words}>
+        <View style={[styles.words, !hasLargeText && styles.fill]}>
           <Label>{formats.day(trip.endedAt)}</Label>
           <Txt weight={600}>{words.drive.verdict[verdictOn(trip)]}</Txt>
         </View>
       </View>
-      <View style={styles.figures}>
+      <Wrap>
         <Figure
           testID="drive-distance"
           label={words.common.distance}
@@ -29,13 +29,14 @@ export function ScoreCard({ trip, children }: { trip: FinishedTrip; children?: R
         />
         <Figure testID="drive-duration" label={words.common.duration} value={formats.duration(trip.durationS)} />
         {children}
-      </View>
+      </Wrap>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  score: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.md },
-  words: { flex: 1, gap: space.xs },
+  score: { gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  words: { gap: space.xs },
+  fill: { flex: 1 },
 });

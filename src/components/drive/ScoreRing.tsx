@@ -25,7 +25,7 @@ export function ScoreRing({ score, size }: { score: number | null; size: number 
           <Txt
             weight={700}
             ink={score === null ? 'softInk' : 'accentInk'}
-            allowFontScaling={false}
+            maxScale={1}
             style={{ fontSize, lineHeight: fontSize * 1.3 }}
           >
             {formats.score(score)}

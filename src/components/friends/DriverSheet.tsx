@@ -1,5 +1,4 @@
-import { FailureNote } from '@/components/account/FailureNote';
-import { Button, Row, RowGroup, Sheet, Txt } from '@/components/ui';
+import { Button, FailureNote, Row, RowGroup, Sheet, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { DriverAction, useDriverActions } from '@/hooks/friends/useDriverActions';
 import { ReportForm } from './ReportForm';

@@ -1,5 +1,4 @@
-import { FailureNote } from '@/components/account/FailureNote';
-import { Button, Figure, Loading, Sheet, Txt, Wrap } from '@/components/ui';
+import { Button, FailureNote, Figure, Loading, Sheet, Txt, useAnnouncement, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { useInvite } from '@/hooks/friends/useInvite';
 
@@ -7,6 +6,7 @@ export function InviteSheet({ inviting }: { inviting: ReturnType<typeof useInvit
   const { words, formats } = useAppearance();
   const text = words.friends.invite;
   const { invite, failure, notice } = inviting;
+  useAnnouncement(notice);
   return (
     <Sheet isOpen={inviting.isOpen} title={text.title} onClose={inviting.close}>
       {!invite && failure === null && <Loading />}

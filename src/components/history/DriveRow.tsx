@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function DriveRow({ trip, today, isEditing }: Props) {
-  const { palette, words, formats } = useAppearance();
+  const { palette, words, formats, hasLargeText } = useAppearance();
   const { history } = words;
   const router = useRouter();
   const { setPassenger, askToDelete, question } = useTripActions(trip);
@@ -32,8 +32,18 @@ export function DriveRow({ trip, today, isEditing }: Props) {
   return (
     <>
       <SwipeToDelete onSwiped={askToDelete} onMoving={setIsMoving}>
-        <View testID="drive-row" style={[styles.row, { backgroundColor: palette.page, borderColor: palette.line }]}>
-          <Tap style={styles.summary} onPress={() => !isMoving && router.push(`/drive/${trip.id}`)}>
+        <View
+          testID="drive-row"
+          style={[
+            styles.row,
+            !hasLargeText && styles.beside,
+            { backgroundColor: palette.page, borderColor: palette.line },
+          ]}
+        >
+          <Tap
+            style={[styles.summary, !hasLargeText && styles.words]}
+            onPress={() => !isMoving && router.push(`/drive/${trip.id}`)}
+          >
             <ScoreRing score={trip.score} size={space.xxl} />
             <View style={styles.words}>
               <Wrap gap="sm">
@@ -53,7 +63,7 @@ export function DriveRow({ trip, today, isEditing }: Props) {
               role="switch"
               aria-checked={trip.isPassenger}
               aria-label={history.passengerSwitch(when)}
-              style={styles.passenger}
+              style={[styles.passenger, hasLargeText && styles.passengerBeneath]}
               onPress={() => !isMoving && setPassenger(!trip.isPassenger)}
             >
               <Icon
@@ -73,8 +83,10 @@ export function DriveRow({ trip, today, isEditing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.md, borderBottomWidth: 1 },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: 0 },
+  row: { paddingRight: space.md, borderBottomWidth: 1 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: 0 },
   words: { flex: 1 },
   passenger: { alignItems: 'center', justifyContent: 'center' },
+  passengerBeneath: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm, paddingBottom: space.sm },
 });

@@ -20,21 +20,27 @@ interface Props {
 
 /** A line of the league table or the friends board. Another driver's opens what can be done about them. */
 export function DriverRow({ driver, rank, value, isMe, onChoose, children }: Props) {
-  const { palette, words } = useAppearance();
+  const { palette, words, hasLargeText } = useAppearance();
   const content = (
     <>
-      <Txt size="small" ink="softInk" weight={600} centred style={styles.rank}>
-        {rank ?? NO_VALUE}
-      </Txt>
-      <CarImage carArtId={driver.carArtId} carPhotoUrl={driver.carPhotoUrl} width={space.xxl} />
-      <View style={styles.name}>
-        <Txt weight={isMe ? 700 : 500} ink={driver.handle === null ? 'softInk' : 'ink'}>
-          {driver.handle ?? words.league.hiddenDriver}
+      <View style={[styles.place, !hasLargeText && styles.beside]}>
+        <Txt size="small" ink="softInk" weight={600} centred style={styles.rank}>
+          {rank ?? NO_VALUE}
         </Txt>
-        {isMe && <Txt size="caption">{words.league.you}</Txt>}
-        {children}
+        <CarImage carArtId={driver.carArtId} carPhotoUrl={driver.carPhotoUrl} width={space.xxl} />
       </View>
-      <Txt weight={600}>{value}</Txt>
+      <View style={styles.words}>
+        <View style={styles.name}>
+          <Txt weight={isMe ? 700 : 500} ink={driver.handle === null ? 'softInk' : 'ink'}>
+            {driver.handle ?? words.league.hiddenDriver}
+          </Txt>
+          {isMe && <Txt size="caption">{words.league.you}</Txt>}
+          {children}
+        </View>
+        <Txt weight={600} style={styles.value}>
+          {value}
+        </Txt>
+      </View>
     </>
   );
   if (isMe) {
@@ -52,7 +58,19 @@ export function DriverRow({ driver, rank, value, isMe, onChoose, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm, paddingRight: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: space.xxl + space.sm,
+    padding: space.sm,
+    paddingRight: space.md,
+  },
   rank: { minWidth: space.lg },
-  name: { flex: 1, minHeight: space.xl + space.sm, justifyContent: 'center' },
+  place: { alignItems: 'center', columnGap: space.sm },
+  beside: { flexDirection: 'row' },
+  // The figure drops beneath a long handle, and does not squeeze it.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { maxWidth: '100%' },
+  value: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

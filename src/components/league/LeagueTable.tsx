@@ -22,7 +22,7 @@ export function LeagueTable({ standings, me, onChoose }: Props) {
       <View key={zone} testID={`zone-${zone}`} style={styles.zone}>
         <View style={styles.heading}>
           <Icon name={ZONE_LOOKS[zone].icon} size="sm" color={ink} />
-          <Label role="heading" style={{ color: ink }}>
+          <Label role="heading" style={[styles.name, { color: ink }]}>
             {words.league.zones[zone]}
           </Label>
         </View>
@@ -45,5 +45,6 @@ export function LeagueTable({ standings, me, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   zone: { gap: space.sm },
+  name: { flexShrink: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

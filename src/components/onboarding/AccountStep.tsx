@@ -1,7 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { CarArt } from '@/components/car/CarArt';
-import { MODE_ICONS } from '@/components/recording/icons';
 import { ReadinessBanner } from '@/components/recording/ReadinessBanner';
-import { Button, Card, Chip, Txt, Wrap } from '@/components/ui';
+import { Button, Card, FailureNote, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { OnboardingSteps } from '@/hooks/onboarding/useOnboardingSteps';
 import type { SignUpForm } from '@/hooks/onboarding/useSignUp';
@@ -10,7 +10,7 @@ import { describeFailure } from '@/services/api/describeFailure';
 import { HandleField } from './HandleField';
 import { StepFrame } from './StepFrame';
 
-const CAR_WIDTH = 104;
+const CAR_WIDTH = 160;
 
 export function AccountStep({ steps, form }: { steps: OnboardingSteps; form: SignUpForm }) {
   const { words } = useAppearance();
@@ -24,11 +24,7 @@ export function AccountStep({ steps, form }: { steps: OnboardingSteps; form: Sig
       footer={
         <>
           <HandleField form={form} onSubmit={form.create} />
-          {form.failure && (
-            <Txt role="alert" size="small" ink="bad">
-              {account.failed(describeFailure(form.failure, words))}
-            </Txt>
-          )}
+          <FailureNote failure={form.failure ? account.failed(describeFailure(form.failure, words)) : null} />
           <Button
             label={form.hasFailed ? words.common.retry : account.create}
             busy={form.isCreating}
@@ -38,14 +34,14 @@ export function AccountStep({ steps, form }: { steps: OnboardingSteps; form: Sig
       }
     >
       <ReadinessBanner />
-      <Card>
-        <Wrap>
-          <CarArt artId={carArtId} width={CAR_WIDTH} />
-          <Wrap>
-            <Chip icon={MODE_ICONS[mode]} label={words.home.mode(words.recording.modes[mode].name)} />
-          </Wrap>
-        </Wrap>
+      <Card style={styles.summary}>
+        <CarArt artId={carArtId} width={CAR_WIDTH} />
+        <Txt weight={600} centred>
+          {words.home.mode(words.recording.modes[mode].name)}
+        </Txt>
       </Card>
     </StepFrame>
   );
 }
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center' } });

@@ -19,7 +19,12 @@ export function StepFrame({ steps, emblem, title, help, footer, children }: Prop
   const { palette, words } = useAppearance();
   const position = STAGES.indexOf(steps.stage);
   return (
-    <Screen title={words.onboarding.progress(position + 1, STAGES.length)} onBack={steps.back} footer={footer}>
+    <Screen
+      title={words.onboarding.progress(position + 1, STAGES.length)}
+      onBack={steps.back}
+      footer={footer}
+      isFooterTall
+    >
       <View aria-hidden style={styles.progress}>
         {STAGES.map((stage, index) => (
           <View

@@ -6,7 +6,8 @@ import { HandleField } from './HandleField';
 import { RoadScene } from './RoadScene';
 
 export function WelcomeStep({ form, onNext }: { form: SignUpForm; onNext: () => void }) {
-  const { common, onboarding } = useAppearance().words;
+  const { words, hasLargeText } = useAppearance();
+  const { common, onboarding } = words;
   const { headline, promises } = onboarding;
   const router = useRouter();
   const submit = () => form.checkHandle() && onNext();
@@ -21,6 +22,7 @@ export function WelcomeStep({ form, onNext }: { form: SignUpForm; onNext: () => 
           onPress={() => router.push('/privacy')}
         />
       }
+      isFooterTall
       footer={
         <>
           <HandleField form={form} onSubmit={submit} />
@@ -41,7 +43,7 @@ export function WelcomeStep({ form, onNext }: { form: SignUpForm; onNext: () => 
         <Chip icon="eye-off-outline" label={promises.speed} />
         <Chip icon="key-outline" label={promises.account} />
       </Wrap>
-      <RoadScene />
+      {!hasLargeText && <RoadScene />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Banner, Button } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useReadiness } from '@/hooks/recording/useReadiness';
 import { useRemedy } from '@/hooks/recording/useRemedy';
@@ -25,8 +25,8 @@ export function ReadinessBanner() {
             title={requirements[fault.requirement].fault}
             help={explainFault(fault, platform, words)}
             action={buttonFor(fault.remedy)}
+            alternative={alternative ? buttonFor(alternative) : undefined}
           />
-          {alternative && <Button look="bare" size="small" {...buttonFor(alternative)} />}
         </View>
       )}
       <PromptSheet remedy={remedy} />

@@ -22,8 +22,8 @@ export function ShareCard({ content, theme, ref }: { content: CardContent; theme
   const { words, formats } = useAppearance();
   const { carArtId } = useSettings().settings;
   const { ground, ink, accent } = cardThemes[theme];
-  const plain = { allowFontScaling: false, style: { color: ink } };
-  const accented = { allowFontScaling: false, style: { color: accent } };
+  const plain = { maxScale: 1, style: { color: ink } };
+  const accented = { maxScale: 1, style: { color: accent } };
   return (
     <View ref={ref} collapsable={false} testID="share-card" style={[styles.card, { backgroundColor: ground }]}>
       <View>

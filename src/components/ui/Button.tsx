@@ -14,6 +14,8 @@ const LOOKS = {
 } as const satisfies Record<string, { fill: keyof Palette | null; outline: keyof Palette | null; ink: Ink }>;
 
 const LABEL_SIZES = { small: 'small', medium: 'body', large: 'subheading' } as const;
+// Keeps Start and Stop on one line.
+const LARGE_LABEL_MAX_SCALE = 1.7;
 
 export interface ButtonProps {
   label: string;
@@ -45,7 +47,14 @@ export function Button({ label, onPress, look = 'filled', size = 'medium', icon,
       ) : (
         icon && <Icon name={icon} color={palette[ink]} />
       )}
-      <Txt size={LABEL_SIZES[size]} ink={ink} weight={600} centred style={styles.label}>
+      <Txt
+        size={LABEL_SIZES[size]}
+        ink={ink}
+        weight={600}
+        centred
+        maxScale={size === 'large' ? LARGE_LABEL_MAX_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Txt>
     </Tap>
@@ -72,7 +81,7 @@ const styles = StyleSheet.create({
   },
   small: { paddingHorizontal: space.md, paddingVertical: space.xs },
   medium: { minHeight: space.xxl, paddingHorizontal: space.md, paddingVertical: space.sm },
-  large: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  large: { padding: space.md },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
-import { corner, space, typeScale } from '@/theme';
-import { fontFor, Label, Txt } from './Txt';
+import { corner, space } from '@/theme';
+import { FailureNote } from './FailureNote';
+import { Label, Txt, useType } from './Txt';
 
 interface Props extends TextInputProps {
   label: string;
@@ -9,26 +10,31 @@ interface Props extends TextInputProps {
   error?: string | null;
 }
 
-export function Field({ label, help, error, style, ...rest }: Props) {
-  const { palette, language } = useAppearance();
+export function Field({ label, help, error = null, style, ...rest }: Props) {
+  const { palette } = useAppearance();
+  // iOS misplaces typed text that has a line height.
+  const type = { ...useType({}), lineHeight: undefined };
   const colors = {
     color: palette.ink,
     backgroundColor: palette.inset,
     borderColor: error ? palette.bad : palette.faint,
   };
-  const note = error ?? help;
   return (
     <View style={styles.field}>
       <Label>{label}</Label>
       <TextInput
         aria-label={label}
+        aria-invalid={error !== null}
+        accessibilityHint={error ?? help}
         placeholderTextColor={palette.softInk}
+        allowFontScaling={false}
         {...rest}
-        style={[styles.input, fontFor(language, 400), colors, style]}
+        style={[styles.input, type, colors, style]}
       />
-      {note !== undefined && (
-        <Txt size="small" ink={error ? 'bad' : 'softInk'} role={error ? 'alert' : undefined}>
-          {note}
+      <FailureNote failure={error} />
+      {error === null && help !== undefined && (
+        <Txt size="small" ink="softInk">
+          {help}
         </Txt>
       )}
     </View>
@@ -43,6 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: corner.control,
-    fontSize: typeScale.body.fontSize,
   },
 });

@@ -30,7 +30,7 @@ export function Wrap({ gap = 'md', children }: { gap?: keyof typeof space; child
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   value: { fontVariant: ['tabular-nums'] },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
 });

@@ -14,11 +14,12 @@ interface RowProps {
   trailing?: ReactNode;
 }
 
+/** Large text takes the icon's room, and what trails goes beneath it. */
 function RowContent({ title, help, icon, ink = 'ink', trailing }: RowProps) {
-  const { palette } = useAppearance();
+  const { palette, hasLargeText } = useAppearance();
   return (
     <>
-      {icon && <Icon name={icon} color={ink === 'ink' ? palette.softInk : palette[ink]} />}
+      {icon && !hasLargeText && <Icon name={icon} color={ink === 'ink' ? palette.softInk : palette[ink]} />}
       <View style={styles.words}>
         <Txt ink={ink} weight={500}>
           {title}
@@ -28,8 +29,9 @@ function RowContent({ title, help, icon, ink = 'ink', trailing }: RowProps) {
             {help}
           </Txt>
         )}
+        {hasLargeText && trailing ? <View style={styles.beneath}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
     </>
   );
 }
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm + space.xs,
   },
   words: { flex: 1 },
+  beneath: { alignItems: 'flex-start', marginTop: space.xs },
   track: { width: space.xxl, padding: space.xs, borderRadius: corner.pill },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: corner.pill },

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useGoBack } from '@/hooks/useGoBack';
-import { CONTENT_WIDTH, space, TOUCH_TARGET } from '@/theme';
+import { CONTENT_WIDTH, space, TITLE_MAX_SCALE, TOUCH_TARGET } from '@/theme';
 import { IconButton } from './Button';
 import { Txt } from './Txt';
 
@@ -16,18 +16,22 @@ interface Props {
   headerAction?: ReactNode;
   /** Stays in reach under the content, above the keyboard. */
   footer?: ReactNode;
+  /** With large text, a footer of more than one control would fill the screen, so it scrolls with the content. */
+  isFooterTall?: boolean;
   /** False when the content is a list that scrolls by itself. */
   scrolls?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, isTab, onBack, headerAction, footer, scrolls = true, children }: Props) {
-  const { palette, words } = useAppearance();
+export function Screen({ title, isTab, onBack, headerAction, footer, isFooterTall, scrolls = true, children }: Props) {
+  const { palette, words, hasLargeText } = useAppearance();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const bar = { backgroundColor: palette.bar, borderColor: palette.line };
   const page = { backgroundColor: palette.page, paddingLeft: insets.left, paddingRight: insets.right };
   const homeBar = { paddingBottom: isTab ? 0 : insets.bottom };
+  const isFooterInline = isFooterTall && hasLargeText;
+  const pinned = !isFooterInline && footer;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, page]}>
@@ -37,12 +41,12 @@ export function Screen({ title, isTab, onBack, headerAction, footer, scrolls = t
             <IconButton icon="chevron-back" label={words.common.back} onPress={onBack ?? goBack} />
           )}
         </View>
-        <Txt role="heading" size="subheading" centred style={styles.fill}>
+        <Txt role="heading" size="subheading" centred maxScale={TITLE_MAX_SCALE} style={styles.fill}>
           {title}
         </Txt>
         <View style={styles.headerSide}>{headerAction}</View>
       </View>
-      <View style={[styles.fill, !footer && homeBar]}>
+      <View style={[styles.fill, !pinned && homeBar]}>
         {scrolls ? (
           <ScrollView
             tabIndex={0}
@@ -50,14 +54,15 @@ export function Screen({ title, isTab, onBack, headerAction, footer, scrolls = t
             contentContainerStyle={[styles.column, styles.content]}
           >
             {children}
+            {isFooterInline && footer}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
       </View>
-      {footer ? (
+      {pinned ? (
         <View style={[styles.footer, bar, homeBar]}>
-          <View style={[styles.column, styles.actions]}>{footer}</View>
+          <View style={[styles.column, styles.actions]}>{pinned}</View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
-import { CONTENT_WIDTH, corner, space } from '@/theme';
+import { CONTENT_WIDTH, corner, space, TITLE_MAX_SCALE } from '@/theme';
 import { Button, IconButton, type ButtonProps } from './Button';
 import { Txt } from './Txt';
 
@@ -30,14 +30,14 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
       onBackButtonPress={onClose}
       style={[styles.stage, { paddingTop: insets.top + space.lg }]}
     >
-      <View style={[styles.sheet, look]}>
+      <View onAccessibilityEscape={onClose} style={[styles.sheet, look]}>
         <View style={styles.header}>
-          <Txt role="heading" size="subheading" style={styles.title}>
+          <Txt role="heading" size="subheading" maxScale={TITLE_MAX_SCALE} style={styles.title}>
             {title}
           </Txt>
           <IconButton icon="close" label={words.common.close} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       </View>

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { space } from '@/theme';
 import type { BannerProps } from './Banner';
@@ -6,10 +6,10 @@ import { Button } from './Button';
 import { IconTile } from './Icon';
 import { Txt } from './Txt';
 
-/** Fills a screen that is empty, offline or broken, and says what to do next. */
+/** Fills a screen that is empty, offline or broken, and says what to do next. It scrolls where its screen does not. */
 export function Placard({ icon, title, help, tone, action }: BannerProps) {
   return (
-    <View style={styles.centre}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.centre}>
       <IconTile name={icon} size="xl" tone={tone} />
       <Txt role="heading" size="heading" centred>
         {title}
@@ -20,7 +20,7 @@ export function Placard({ icon, title, help, tone, action }: BannerProps) {
         </Txt>
       )}
       {action && <Button look="outlined" {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -42,5 +42,5 @@ export function Unread({ query }: { query: { isError: boolean; refetch: () => un
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.md },
 });

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppearance } from '@/contexts/AppearanceContext';
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET } from '@/theme';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
@@ -7,8 +8,10 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tap({ style, role = 'button', disabled, ...rest }: TapProps) {
+  const { language } = useAppearance();
   return (
     <Pressable
+      accessibilityLanguage={language}
       {...rest}
       role={role}
       disabled={disabled}

@@ -6,6 +6,7 @@ import { CONTENT_WIDTH, corner, space, toneColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import type { ToastTone } from './toast';
 import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<ToastTone, IconName> = {
   accent: 'information-circle',
@@ -16,6 +17,7 @@ const ICONS: Record<ToastTone, IconName> = {
 function ToastCard({ tone, message }: { tone: ToastTone; message?: string }) {
   const { palette } = useAppearance();
   const { ink } = toneColors(palette, tone);
+  useAnnouncement(message);
   return (
     <View role="alert" style={[styles.toast, { backgroundColor: palette.inset, borderColor: ink }]}>
       <Icon name={ICONS[tone]} color={ink} />

@@ -1,10 +1,11 @@
 import { render, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
-import { Button, ConfirmSheet, Field, Segments, showToast, SwitchRow, ToastHost } from '.';
+import { Button, ConfirmSheet, Field, Segments, showToast, SwitchRow, ToastHost, Txt } from '.';
 
 const show = (ui, language = 'en') =>
   render(
@@ -43,9 +44,12 @@ test('segments and switches tell their state without colour', async () => {
 });
 
 test('a field announces its error in place of its help', () => {
+  const announce = vi.spyOn(AccessibilityInfo, 'announceForAccessibility');
   show(<Field label="Handle" help="3 to 20 characters" error="Taken" />);
   expect(screen.getByRole('alert')).toHaveTextContent('Taken');
   expect(screen.queryByText('3 to 20 characters')).toBeNull();
+  expect(screen.getByRole('textbox')).toBeInvalid();
+  expect(announce).toHaveBeenLastCalledWith('Taken');
 });
 
 test('a confirmation can be cancelled, in the chosen language', async () => {
@@ -60,7 +64,22 @@ test('a confirmation can be cancelled, in the chosen language', async () => {
 });
 
 test('a toast is announced', async () => {
+  const announce = vi.spyOn(AccessibilityInfo, 'announceForAccessibility');
   show(<ToastHost />);
   showToast('Trip too short');
   expect(await screen.findByRole('alert')).toHaveTextContent('Trip too short');
+  expect(announce).toHaveBeenLastCalledWith('Trip too short');
+});
+
+test('text follows the text size up to double, and a large figure stays as it is', () => {
+  document.documentElement.style.fontSize = '48px';
+  onTestFinished(() => void document.documentElement.style.removeProperty('font-size'));
+  show(
+    <>
+      <Txt>Body</Txt>
+      <Txt size="hero">Figure</Txt>
+    </>,
+  );
+  expect(screen.getByText('Body')).toHaveStyle({ fontSize: '32px', lineHeight: '48px' });
+  expect(screen.getByText('Figure')).toHaveStyle({ fontSize: '48px' });
 });

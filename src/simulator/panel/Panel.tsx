@@ -44,10 +44,10 @@ export function Panel() {
       >
         <Tap testID="simulator-strip" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.strip}>
           <Icon name={hasNotices ? 'notifications' : 'phone-portrait-outline'} size="sm" color={palette.accentInk} />
-          <Txt size="caption" ink="softInk" style={styles.fill}>
+          <Txt size="caption" ink="softInk" maxScale={1} style={styles.fill}>
             {words.title}
           </Txt>
-          <Txt size="caption" ink="accentInk" weight={600}>
+          <Txt size="caption" ink="accentInk" weight={600} maxScale={1}>
             {isOpen ? words.close : words.open}
           </Txt>
           <Progress playback={chooser.playback} />

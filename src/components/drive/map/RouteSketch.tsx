@@ -56,7 +56,7 @@ export function RouteSketch({ route, events, focus, height }: RouteMapProps) {
         </G>
       </Svg>
       <View style={[styles.scale, { width: cell, borderColor: palette.faint }]}>
-        <Txt size="caption" ink="softInk" allowFontScaling={false} style={styles.scaleLabel}>
+        <Txt size="caption" ink="softInk" maxScale={1} style={styles.scaleLabel}>
           {`${Number(cellUnits.toPrecision(1))} ${formats.units}`}
         </Txt>
       </View>

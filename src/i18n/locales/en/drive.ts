@@ -36,6 +36,7 @@ export const drive = {
     speeding: 'Over the estimated limit',
     none: 'No harsh braking, harsh acceleration or time over the estimated limit.',
     note: 'Tap an event to see it on the map. Points are shown before the allowance for distance. Only you can see these.',
+    shown: 'On the map',
     more: (count: number) => `Show ${count} more`,
   },
   map: {

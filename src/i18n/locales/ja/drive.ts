@@ -36,6 +36,7 @@ export const drive: Dictionary['drive'] = {
     speeding: '推定制限の超過',
     none: '急ブレーキ、急加速、推定制限の超過はありませんでした。',
     note: 'タップすると地図に表示します。点数は距離による補正の前の値です。あなただけに表示されます。',
+    shown: '地図に表示中',
     more: (count) => `さらに${count}件を表示`,
   },
   map: {

@@ -39,7 +39,7 @@ export const history: Dictionary['history'] = {
     score: '平均スコア',
     brakes: (units) => `100 ${units}あたりの急ブレーキ`,
     accels: (units) => `100 ${units}あたりの急加速`,
-    speeding: (units) => `100 ${units}あたりの速度超過（分）`,
+    speeding: (units) => `100 ${units}あたりの推定制限の超過（分）`,
     timeOfDay: '出発時間帯ごとの回数',
     note: '同乗したドライブは含みません。スコアとイベントの頻度は、スコアのあるドライブだけで計算します。',
     empty: { title: 'この期間のドライブはありません', help: 'ドライブするとグラフが表示されます。' },

@@ -2,7 +2,7 @@ import type { Dictionary } from '../en';
 
 export const league: Dictionary['league'] = {
   position: 'リーグ順位',
-  tier: (tier, tiers) => `ティア${tier}（全${tiers}）`,
+  tier: (tier, tiers) => `ティア ${tier} / ${tiers}`,
   rank: (rank) => `${rank}位`,
   outOf: (size) => `/ ${size}人`,
   endsIn: (left) => `残り${left}`,
@@ -13,7 +13,7 @@ export const league: Dictionary['league'] = {
   unseated: { title: '今週はまだ未参加です', help: '今週最初のドライブでリーグに参加します。' },
   finalising: {
     title: '先週の結果を集計中',
-    help: 'まだ日曜日のメンバーがいます。新しいドライブは結果の確定後に反映されます。',
+    help: 'まだ日曜日が終わっていないメンバーがいます。新しいドライブは結果の確定後に反映されます。',
   },
   outcomes: { promote: '昇格しました', stay: '残留しました', demote: '降格しました' },
   lastResult: (rank, distance, monday) => `${monday}の週は${distance}で${rank}位`,
