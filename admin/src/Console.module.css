@@ -22,6 +22,8 @@
 .bar a[aria-current] {
   background: var(--accent-wash);
   color: var(--accent-ink);
+  text-decoration: underline;
+  text-underline-offset: 0.4em;
 }
 
 .bar button {

@@ -26,7 +26,7 @@ body {
   background: var(--page);
   color: var(--ink);
   font:
-    16px/1.5 'Noto Sans',
+    1rem/1.5 'Noto Sans',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;

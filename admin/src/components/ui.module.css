@@ -7,7 +7,7 @@
 }
 
 .page h1 {
-  font-size: 36px;
+  font-size: min(2.25rem, 44px);
   line-height: 1.2;
 }
 
@@ -26,7 +26,7 @@
 }
 
 .card h2 {
-  font-size: 22px;
+  font-size: min(1.375rem, 34px);
 }
 
 .card img {
@@ -83,7 +83,7 @@
   flex: 1 1 240px;
   gap: 4px;
   color: var(--soft-ink);
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
 }
 
@@ -95,7 +95,7 @@
   border: 1px solid var(--faint);
   border-radius: 8px;
   color: var(--ink);
-  font-size: 16px;
+  font-size: 1rem;
   font-weight: 400;
 }
 
@@ -106,7 +106,7 @@
   border: 1px solid;
   border-radius: 999px;
   color: var(--accent-ink);
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
 }
 
