@@ -1,38 +1,41 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, onboard, openApp, playDrive, test } from './support';
+import { audit, expect } from './support';
+import { test } from './support/datedServer';
+import { tourApp } from './support/tour';
 
-const ROUTES = [
-  ...['/', '/drives', '/league', '/friends', '/settings', '/health', '/car-connect', '/score-guide', '/weekly-recap'],
-  ...['/stats', '/paywall', '/car', '/car-photo', '/blocked', '/delete-account', '/privacy', '/licences', '/nowhere'],
-];
+// The smallest phone, under the simulator's strip.
+test.use({ viewport: { width: 320, height: 568 + 44 } });
 
-test('no screen has a serious accessibility fault or a script error, in either theme', async ({ page }, testInfo) => {
-  test.slow();
-  const faults = [];
-  page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
+for (const [language, colorScheme] of [
+  ['en', 'dark'],
+  ['ja', 'light'],
+] as const) {
+  test(`every screen can be read and used: ${language}, ${colorScheme}`, async ({ page, skipDays }) => {
+    test.slow();
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
+    await page.emulateMedia({ colorScheme });
+    const inspect = async (name: string) => void faults.push(...(await audit(page)).map((each) => `${name}: ${each}`));
+    await tourApp({ page, language, skipDays, inspect });
+    expect(faults).toEqual([]);
+  });
+}
 
-  async function inspect(name) {
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.screenshot({ path: testInfo.outputPath(`${name}-${colorScheme}.png`) });
-      const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
-      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      faults.push(...serious.map(({ id, nodes }) => `${name}, ${colorScheme}: ${id} at ${nodes[0].html}`));
-    }
+const FAULTY_PAGES = [
+  [/^color-contrast/, '<p style="color: #ccc">Faint</p>'],
+  [/^button-name/, '<button style="width: 44px; height: 44px"></button>'],
+  [/^small target/, '<button style="width: 44px; height: 43px">Go</button>'],
+  [/^cut/, '<p style="width: 60px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis">A long title</p>'],
+  [/^with large text, cut/, '<p style="height: 20px">Fixed height</p>'],
+  [/^off the side/, '<p style="position: absolute; left: 300px">Pushed</p>'],
+  [/^overlapped/, '<p>Under</p><p style="margin-top: -30px">Over</p>'],
+  [/^squeezed/, '<p style="width: 40px">位置情報サービス</p>'],
+  [/^"passenger" broken/, '<p style="width: 50px; overflow-wrap: anywhere">passenger</p>'],
+  [/^no room to scroll/, '<div tabindex="0" style="height: 40px; overflow: auto"><p>One</p><p>Two</p></div>'],
+] as const;
+
+test('the audit finds each kind of fault', async ({ page }) => {
+  for (const [fault, markup] of FAULTY_PAGES) {
+    await page.setContent(`<html lang="en"><title>Sample</title>${markup}</html>`);
+    expect(await audit(page)).toContainEqual(expect.stringMatching(fault));
   }
-
-  await openApp(page);
-  await inspect('onboarding');
-  await onboard(page);
-  await playDrive(page, 'eventful');
-  await expect(page.getByTestId('drive-distance')).toBeVisible();
-  const tripId = new URL(page.url()).pathname.split('/').at(-1);
-
-  for (const route of [`/recap/${tripId}`, `/drive/${tripId}`, `/share?tripId=${tripId}`, ...ROUTES]) {
-    await openApp(page, route);
-    await inspect(/[a-z-]+/.exec(route)?.[0] ?? 'home');
-  }
-  expect(faults).toEqual([]);
 });

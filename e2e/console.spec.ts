@@ -1,11 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, MODERATOR_TOKEN, onboard, openApp, test, uniqueHandle } from './support';
+import { expect, expectAccessible, MODERATOR_TOKEN, onboard, openApp, test, uniqueHandle } from './support';
 import { carPhoto } from './support/carPhotos';
-
-async function signUp(request, handle) {
-  const { userId, token } = await (await request.post('/accounts', { data: { handle } })).json();
-  return { userId, headers: { authorization: `Bearer ${token}` } };
-}
+import { signUp } from './support/rivals';
 
 test('a report goes through the console to a suspension, which can be lifted', async ({ page, newPhone, request }) => {
   const phone = await newPhone();
@@ -20,17 +15,25 @@ test('a report goes through the console to a suspension, which can be lifted', a
     data: { targetId: userId, reason: 'photo', note: 'Not a car' },
   });
 
+  async function inspect() {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await expectAccessible(page);
+    }
+  }
+
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/console/');
+  await page.getByLabel('Moderator credential').fill('not-the-credential');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await inspect();
   await page.getByLabel('Moderator credential').fill(MODERATOR_TOKEN);
   await page.getByRole('button', { name: 'Sign in' }).click();
   const card = page.getByRole('article', { name: handle });
   await expect(card).toContainText('Not a car');
   await expect(card.getByRole('img', { name: 'The car as reported' })).toHaveJSProperty('naturalWidth', 1024);
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-  }
+  await inspect();
 
   await card.getByLabel(/Reason/).fill('The photo is not of a car');
   await card.getByRole('button', { name: 'Suspend' }).click();
@@ -39,6 +42,8 @@ test('a report goes through the console to a suspension, which can be lifted', a
   await expect(phone.getByText(/The photo is not of a car/).first()).toBeVisible();
 
   await page.getByRole('link', { name: 'Drivers' }).click();
+  await expect(card).toContainText('The photo is not of a car');
+  await inspect();
   await card.getByRole('button', { name: 'Reinstate' }).click();
   await expect(card).toBeHidden();
   expect((await request.get('/league', { headers })).status()).toBe(200);

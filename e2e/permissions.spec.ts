@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import {
   answerPrompt,
   chooseSetting,
   expect,
+  expectAccessible,
   onboard,
   openApp,
   openTab,
@@ -32,11 +32,6 @@ async function onboardAnswering(page: Page, answers: Answers) {
   }
   await button(page, 'Create account').click();
   await expect(page.getByTestId('week-distance')).toBeVisible();
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test('Always denied offers manual mode, which then records', async ({ page }) => {

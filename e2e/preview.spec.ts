@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, onboard, openApp, playDrive, test, withPanel } from './support';
+import { expect, expectAccessible, onboard, openApp, playDrive, test, withPanel } from './support';
 
 test('the panel names what is wrong with a file, and is accessible', async ({ page }) => {
   await openApp(page);
@@ -9,10 +8,7 @@ test('the panel names what is wrong with a file, and is accessible', async ({ pa
     await expect(panel).toContainText('This is not a drive log');
   });
   for (const tab of ['drives', 'controls', 'settings'] as const) {
-    await withPanel(page, tab, async () => {
-      const { violations } = await new AxeBuilder({ page }).include('aside').analyze();
-      expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-    });
+    await withPanel(page, tab, () => expectAccessible(page, 'aside'));
   }
 });
 

@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from './audit';
 export * from './driver';
 export * from './phone';
 export * from './server';

@@ -54,10 +54,6 @@ export const setOnline = (page: Page, isOnline: boolean) => setSwitch(page, en.o
 
 export const setOnScreen = (page: Page, isOnScreen: boolean) => setSwitch(page, en.onScreen.title, isOnScreen);
 
-export function sendCommand(page: Page, command: keyof typeof en.commands) {
-  return withPanel(page, 'controls', (panel) => panel.getByRole('button', { name: en.commands[command] }).click());
-}
-
 /** As in the system's Settings: `chooseSetting(page, 'Location', 'Never')`. */
 export function chooseSetting(page: Page, setting: string, choice: string) {
   return withPanel(page, 'settings', (panel) =>
