@@ -1,4 +1,6 @@
-import { expect, onboard, openTab, playDrive, setOnScreen, test } from './support';
+import { expect, onboard, openTab, playDrive, setOnScreen } from './support';
+import { test } from './support/datedServer';
+import { readPhoneDatabase } from './support/phoneDatabase';
 
 test('acceptance 1: a drive records by itself, and its recap opens with the app', async ({ page }) => {
   const handle = await onboard(page);
@@ -9,6 +11,7 @@ test('acceptance 1: a drive records by itself, and its recap opens with the app'
   await setOnScreen(page, true);
   await expect(page).toHaveURL(/recap/);
   await expect(page.getByTestId('drive-distance')).toContainText(/(7\.9|8\.0|8\.1)\s?km/);
+  await expect(page.getByTestId('drive-duration')).toContainText('10 min');
   await expect(page.getByTestId('route-line').first()).toBeVisible();
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
@@ -26,4 +29,5 @@ test('acceptance 2: 300 m is too short to keep', async ({ page }) => {
 
   await expect(page.getByText('Trip too short')).toBeVisible();
   await expect(page.getByTestId('week-distance')).toContainText(/(^|[^\d.])0(\.0)?\s?km/);
+  expect(Object.keys(await readPhoneDatabase(page))).toEqual(['recorder_state', 'attempts']);
 });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { expect, onboard, openApp, openTab, playDrive, setOnline, test } from './support';
+import { expect, onboard, openApp, openTab, playDrive, setOnline } from './support';
+import { test } from './support/datedServer';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
 const rows = (page: Page) => page.getByTestId('drive-row').filter({ visible: true });
@@ -18,10 +19,13 @@ async function drive(page: Page, daysAgo: number) {
 
 test('acceptance 12: a drive 10 days old is not listed on the free tier', async ({ page }) => {
   await onboard(page);
-  const tripId = await drive(page, 10);
+  const [tripId, oldestFreeId] = [await drive(page, 10), await drive(page, 6)];
   await openTab(page, 'Drives');
   await expect(prompt(page)).toBeVisible();
-  await expect(rows(page)).toHaveCount(0);
+  await expect(rows(page)).toHaveCount(1);
+  await rows(page).click();
+  await expect(page).toHaveURL(new RegExp(`drive/${oldestFreeId}`));
+  await press(page, 'Back');
   await press(page, 'See Premium');
   await expect(page.getByText(/No money is taken/)).toBeVisible();
 

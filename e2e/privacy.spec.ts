@@ -1,5 +1,7 @@
 import { SAMPLE_ORIGIN } from '../src/simulator/drives';
-import { expect, onboard, openTab, playDrive, test } from './support';
+import { expect, onboard, openTab, playDrive } from './support';
+import { test } from './support/datedServer';
+import { readPhoneDatabase } from './support/phoneDatabase';
 import { befriend, driveAndLeaveRecap, fieldsOf, press, recordTraffic, shown } from './support/social';
 
 const SUMMARY_FIELDS = ['distanceM', 'durationS', 'endedAt', 'score', 'tripId', 'weekId'];
@@ -50,4 +52,6 @@ test('acceptance 5: no coordinate leaves the phone', async ({ page, baseURL }) =
     expect(sent + JSON.stringify(reply), call).not.toMatch(coordinate);
     expect(fieldsOf(reply).join(), call).not.toMatch(/\b(lat|lon|lng)|coord|route|point/i);
   }
+  // The same search does find the route where it is kept.
+  expect(JSON.stringify((await readPhoneDatabase(page)).track_points)).toMatch(coordinate);
 });

@@ -1,11 +1,16 @@
-import { expect, onboard, openApp, openTab, setOnline, test } from './support';
+import { expect, onboard, openApp, openTab, setOnline } from './support';
+import { test } from './support/datedServer';
+import { readPhoneDatabase } from './support/phoneDatabase';
 import { authorizationOf, befriend, createInvite, driveAndLeaveRecap, press, shown } from './support/social';
 
 test('acceptance 6: a friend sees Driving within 30 s, and no place', async ({ page, newPhone }) => {
   const friend = await newPhone();
   const [handle] = await Promise.all([onboard(page, { mode: 'Manual' }), onboard(friend)]);
   await befriend(friend, page);
-  await press(page, 'Share status');
+  await Promise.all([page.waitForResponse('**/presence'), press(page, 'Share status')]);
+  // Freshly fetched, so the whole wait for the next poll lies ahead.
+  await openApp(friend, '/friends');
+  await expect(shown(friend, 'driver-row')).toContainText('Parked');
   await openTab(page, 'Home');
   await press(page, 'Start trip');
   await expect(shown(friend, 'driver-row')).toHaveText(`1${handle}Driving0.0 km`, { timeout: 30_000 });
@@ -48,6 +53,8 @@ test('acceptance 10: a blocked friend leaves Friends and is hidden in the league
 test('acceptance 11: deleting the account returns to onboarding with nothing left', async ({ page }) => {
   const handle = await onboard(page);
   await driveAndLeaveRecap(page);
+  expect(Object.keys(await readPhoneDatabase(page))).toEqual(expect.arrayContaining(['trips', 'track_points']));
+  await openApp(page);
   const headers = await authorizationOf(page);
   await expect(await page.request.get('/me', { headers })).toBeOK();
   await openTab(page, 'Settings');
@@ -58,10 +65,12 @@ test('acceptance 11: deleting the account returns to onboarding with nothing lef
   await expect(page).toHaveURL(/onboarding/);
   await expect.poll(async () => (await page.request.get('/me', { headers })).status()).toBe(401);
   const stored = () =>
-    page.evaluate(() => Object.keys(localStorage).filter((key) => /^(account|boards|sync)/.test(key)));
+    page.evaluate(() => Object.keys(localStorage).filter((key) => /^(account|boards|friends|settings|sync)/.test(key)));
   await expect.poll(stored).toEqual([]);
+  expect(await readPhoneDatabase(page)).toEqual({});
 
   // The phone's permissions are already given, so onboarding asks for none.
+  await openApp(page);
   await page.getByRole('textbox', { name: 'Handle', exact: true }).fill(handle);
   for (const name of ['Continue', 'Skip', 'Continue', 'Create account']) await press(page, name);
   await openTab(page, 'Drives');
