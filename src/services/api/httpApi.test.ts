@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import * as contract from '@driving-tracker/contract';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { z } from 'zod';
 import { createNodePhone } from '@/simulator/createNodePhone';
 import { createServices } from '../createServices';
 import { createHttpApi } from './httpApi';
@@ -27,6 +30,16 @@ test('a field outside the contract stops the call on the phone', async () => {
   await expect(api.updateProfile({ speedMps: 30 } as never)).rejects.toMatchObject(refused);
   await expect(api.removeFriend('../account')).rejects.toMatchObject(refused);
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('the privacy page names exactly the fields that a request can hold', async () => {
+  // Requests are the strict schemas. Replies may grow.
+  const fields = Object.values(contract).flatMap((schema) =>
+    schema instanceof z.ZodObject && schema.def.catchall instanceof z.ZodNever ? Object.keys(schema.shape) : [],
+  );
+  const page = await readFile(new URL('../../../docs/privacy.md', import.meta.url), 'utf8');
+  const named = page.match(/^\|.*/gm)?.flatMap((row) => row.match(/(?<=`)\w+(?=`)/g) ?? []);
+  expect(new Set(named)).toEqual(new Set(fields));
 });
 
 test('a call carries the token and the body', async () => {
