@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { LocationObject } from 'expo-location';
 import { describe, expect, it, vi } from 'vitest';
 import type { RecordingMode } from '@/types/sensing';
 import { createObservable } from '@/utils/observable';
@@ -87,7 +88,7 @@ async function install(mode: RecordingMode) {
   return {
     news,
     trips: () => app.trips.list({ limit: 10 }),
-    /** Android ends an idle runtime, so each of these finds JavaScript gone and takes two seconds to start it. */
+    /** The worst case: each of these finds JavaScript gone, and takes two seconds to start it. */
     async wakeWith(event: object) {
       app.recorder.dispose();
       appendToJournal(event);
@@ -95,9 +96,14 @@ async function install(mode: RecordingMode) {
       app = await launch();
     },
     async drive3km() {
+      const batch: LocationObject[] = [];
+      const batchSeconds = Number(os.fixTask?.deferredUpdatesInterval ?? 1000) / 1000;
       for (let second = 0; second <= 200; second++) {
         os.now += 1000;
-        await app.sensing.wake([locationAt(second * 15)]);
+        batch.push(locationAt(second * 15));
+        // Between two batches, so that a tick is heard before fixes that are older.
+        if (second % 15 === 3) appendToJournal({ type: 'tick' });
+        await app.sensing.wake(second % batchSeconds === 0 ? batch.splice(0) : []);
       }
     },
   };
@@ -115,7 +121,7 @@ describe.each(PAIRS)('%s', (_name, platform, source, start, stop) => {
     expect(os.fixTask).not.toBeNull();
     await app.wakeWith(stop);
 
-    expect(await app.trips()).toMatchObject([{ source, distanceM: expect.closeTo(3000, -2) }]);
+    expect(await app.trips()).toMatchObject([{ source, distanceM: expect.closeTo(3000, -2), score: 100 }]);
     expect(os).toMatchObject({ fixTask: null, lease: null, journal: [] });
   });
 
