@@ -73,10 +73,13 @@ it('never offers a detached trip to a new account', async () => {
   expect(await trips.unsynced()).toEqual({ trips: [], removedIds: [] });
 });
 
-it('erases every table', async () => {
+it('erases every table, and keeps the schema', async () => {
+  const readSchema = () => database.all('SELECT name, sql FROM sqlite_schema ORDER BY name', []);
+  const schema = await readSchema();
   await addTrip(database, { endedAt: NOW, points: [point(1)], events: [brake] });
   await database.run("INSERT INTO weekly_recaps (week_id, distance_m) VALUES ('2027-W01', 1)", []);
   await trips.erase();
+  expect(await readSchema()).toEqual(schema);
   for (const table of ['trips', 'track_points', 'drive_events', 'weekly_recaps']) {
     expect(await database.all(`SELECT * FROM ${table}`, [])).toEqual([]);
   }

@@ -75,8 +75,14 @@ export function createTripStore(database: Database, changes: Emitter<TripChange>
 
     async erase() {
       await database.transaction(async ({ run, all }) => {
-        const tables = await all<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
-        for (const { name } of tables) await run(`DELETE FROM ${name}`, []);
+        // With foreign keys on, DELETE visits each of millions of points. Dropping frees whole pages, children first.
+        const schema = await all<{ type: string; name: string; sql: string }>(
+          'SELECT type, name, sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY rowid',
+          [],
+        );
+        for (const { name } of schema.filter(({ type }) => type === 'table').reverse())
+          await run(`DROP TABLE ${name}`, []);
+        for (const { sql } of schema) await run(sql, []);
       });
       await database.scrub();
       changes.emit({ type: 'erased' });
