@@ -13,7 +13,7 @@ export function useRecapOpener() {
   const isForeground = useObservable(device.isForeground);
   const isRecording = useIsRecording();
   const next = useTripQuery(['nextRecap'], (store) => store.nextRecap());
-  const tripId = isForeground && !isRecording && !next.isFetching ? next.data?.id : undefined;
+  const tripId = isForeground && !isRecording && !next.isStale ? next.data?.id : undefined;
 
   const open = useEffectEvent(async (id: string) => {
     // Marked first, so that a full disk cannot open the same recap over and over.
