@@ -38,7 +38,7 @@ export async function replacePhoneDatabase(page: Page, path: string) {
   await page.locator('input').setInputFiles(path);
   await target.evaluate(async (file, headerBytes) => {
     const header = await (await file.getFile()).slice(0, headerBytes).arrayBuffer();
-    const chosen = document.querySelector('input')?.files ?? [];
+    const chosen = Array.from(document.querySelector('input')?.files ?? []);
     await new Blob([header, ...chosen]).stream().pipeTo(await file.createWritable());
   }, HEADER_BYTES);
 }

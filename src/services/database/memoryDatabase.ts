@@ -1,9 +1,7 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import type { SqlConnection, SqlValue } from './types';
 
-/** The same SQLite in Node, for replay and tests. Keep the connection to keep the data across a restart. */
-export async function openMemoryDatabase(): Promise<SqlConnection> {
-  const database = new (await initSqlJs()).Database();
+export function connectTo(database: SqlJsDatabase): SqlConnection {
   return {
     exec: async (script) => void database.exec(script),
     run: async (sql, params) => void database.run(sql, params),
@@ -18,4 +16,9 @@ export async function openMemoryDatabase(): Promise<SqlConnection> {
       return rows;
     },
   };
+}
+
+/** The same SQLite in Node, for replay and tests. Keep the connection to keep the data across a restart. */
+export async function openMemoryDatabase(): Promise<SqlConnection> {
+  return connectTo(new (await initSqlJs()).Database());
 }
