@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { getProjectLicenses } from 'generate-license-file';
-
-const COPYRIGHT_LINE = /^\s*(Copyright (\(c\)|©|\d{4})|\(c\) \d{4}).*$/gim;
+import { COPYRIGHT_LINE, MISSING_TEXTS, WORKS } from './licences/credits';
+import { shippedPackages } from './licences/shippedPackages';
 
 const unwrap = (text: string) =>
   text
@@ -10,22 +10,30 @@ const unwrap = (text: string) =>
     .filter(Boolean)
     .join('\n\n');
 
+async function shippedLicences(): Promise<[string, string][]> {
+  const published = new Map<string, string>();
+  const options = { omitVersions: true, exclude: ['/^@driving-tracker\\//'] };
+  for (const { content, notices, dependencies } of await getProjectLicenses('package.json', options)) {
+    // Without a licence file, the content is only the licence's name.
+    if (content.includes('\n')) dependencies.forEach((name) => published.set(name, [content, ...notices].join('\n\n')));
+  }
+  const names = shippedPackages().sort((a, b) => a.localeCompare(b, 'en'));
+  const textOf = (name: string) => published.get(name) ?? MISSING_TEXTS.find(([pattern]) => pattern.test(name))?.[1];
+  const unknown = names.filter((name) => !textOf(name));
+  if (unknown.length > 0) throw new Error(`Add to scripts/licences/credits.ts the licence of: ${unknown.join(', ')}`);
+  return names.map((name) => [name, textOf(name) ?? '']);
+}
+
 async function writeLicences() {
   // Most licences differ only in their copyright lines, so each wording is stored once.
   const texts: string[] = [];
-  const packages = new Map<string, { name: string; copyright: string; text: number }>();
-
-  for (const { content, notices, dependencies } of await getProjectLicenses('package.json', { omitVersions: true })) {
-    const copyright = unwrap(content.match(COPYRIGHT_LINE)?.join('\n\n') ?? '');
-    const wording = unwrap([content.replace(COPYRIGHT_LINE, ''), ...notices].join('\n\n'));
+  const packages = [...Object.entries(WORKS), ...(await shippedLicences())].map(([name, licence]) => {
+    const wording = unwrap(licence.replace(COPYRIGHT_LINE, ''));
     if (!texts.includes(wording)) texts.push(wording);
-    for (const name of dependencies) packages.set(name, { name, copyright, text: texts.indexOf(wording) });
-  }
-
-  const theirs = [...packages.values()].filter(({ name }) => !name.startsWith('@driving-tracker/'));
-  theirs.sort((a, b) => a.name.localeCompare(b.name, 'en'));
-  await writeFile('assets/licences.generated.json', JSON.stringify({ packages: theirs, texts }));
-  console.log(`Wrote the licences of ${theirs.length} packages to assets/licences.generated.json`);
+    return { name, copyright: unwrap(licence.match(COPYRIGHT_LINE)?.join('\n\n') ?? ''), text: texts.indexOf(wording) };
+  });
+  await writeFile('assets/licences.generated.json', JSON.stringify({ packages, texts }));
+  console.log(`Wrote ${packages.length} licences to assets/licences.generated.json`);
 }
 
 void writeLicences();

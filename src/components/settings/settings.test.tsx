@@ -47,13 +47,18 @@ it('stays free while the store is out of reach, and buys once it is back', async
   expect(await screen.findByText('Premium is active')).toBeVisible();
 });
 
-it('shows a package’s licence', async () => {
+it.each([
+  ['Noto Sans', /The Noto Project Authors.*SIL OPEN FONT LICENSE Version 1\.1/],
+  ['PaddleOCR PP-OCRv4', /PaddlePaddle Authors.*Apache License Version 2\.0.*END OF TERMS/],
+])('shows the credit and licence of %s', async (name, licence) => {
   renderApp(<LicencesScreen />, (await openDriverApp()).services);
-  await press(licences.packages[0]!.name);
-  expect(await screen.findByRole('dialog')).toHaveTextContent(/licen[cs]e/i);
+  await press(name);
+  expect(await screen.findByRole('dialog')).toHaveTextContent(licence);
 });
 
-it('lists every dependency: if not, run npm run licences', () => {
-  const listed = new Set(licences.packages.map(({ name }) => name));
-  expect(Object.keys(dependencies).filter((name) => !listed.has(name))).toEqual(['@driving-tracker/contract']);
+it('lists every dependency that ships, and no build tool: if not, run npm run licences', () => {
+  const listed = licences.packages.map(({ name }) => name);
+  const unlisted = Object.keys(dependencies).filter((name) => !listed.includes(name));
+  expect(unlisted).toEqual(['@driving-tracker/contract', 'expo-build-properties']);
+  expect(listed).not.toContain('@babel/core');
 });
