@@ -11,29 +11,38 @@ const APPROXIMATE_M = 500;
 const SAME_RUN_MS = 25_000;
 const CRAWL_M = 150;
 
+const isSameRun = ({ movedAt }: OpenTrip, { t }: Fix) => movedAt !== null && t - movedAt <= SAME_RUN_MS;
+
 function recoverStart(state: RecorderState, trip: OpenTrip, firstFix: Fix) {
   trip.leadIn = joinLeadIn(state.trail, firstFix, trip.startedAt);
   trip.leadInM = leadInDistanceM(trip.leadIn, firstFix);
   trip.startedAt = Math.min(trip.startedAt, trip.leadIn[0]?.t ?? Infinity);
 }
 
-function followCar(state: RecorderState, trip: OpenTrip, fix: Fix, carPaceMps: number | null, previous: Fix | null) {
-  const isSameRun = trip.movedAt !== null && fix.t - trip.movedAt <= SAME_RUN_MS;
-  if (carPaceMps !== null) {
-    const setsOffByHand = trip.source !== 'auto' && trip.movedAt === null;
-    if (setsOffByHand) trip.doubtsMotion = state.motion !== null && state.motion.activity !== 'automotive';
-    const overrules = !isOutOfCar(state) || Math.min(carPaceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
-    if (overrules) trip.overruledAt = fix.t;
-    // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
-    if (overrules || isSameRun) {
-      trip.movedAt = fix.t;
-      trip.arrival = trip.progress = placeOf(fix);
-      return;
-    }
-  }
+/** A reading from before the car set off says nothing of where it will stop, and the sensor may be astray. */
+function setOffByHand(state: RecorderState, trip: OpenTrip) {
+  if (!state.motion || state.motion.activity === 'automotive') return;
+  trip.doubtsMotion = true;
+  state.motion = null;
+  state.stillSince = null;
+}
+
+/** False when the movement is put down to the walk or the bike ride that the sensor reports. */
+function takeMovement(state: RecorderState, trip: OpenTrip, fix: Fix, paceMps: number): boolean {
+  if (trip.source !== 'auto' && trip.movedAt === null) setOffByHand(state, trip);
+  const overrules = !isOutOfCar(state) || Math.min(paceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
+  if (overrules) trip.overruledAt = fix.t;
+  // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
+  else if (!isSameRun(trip, fix)) return false;
+  trip.movedAt = fix.t;
+  trip.arrival = trip.progress = placeOf(fix);
+  return true;
+}
+
+/** Too slow to be told from a walk: the last metres before the car stands, or a crawl in a jam. */
+function takeSlowFix(state: RecorderState, trip: OpenTrip, fix: Fix, previous: Fix | null) {
   const wasRolling = previous?.t === trip.arrival?.t && (previous?.speedMps ?? 0) >= STANDING_MPS;
-  const isRollingToRest = isSameRun && wasRolling && !isOutOfCar(state);
-  if (isRollingToRest) trip.arrival = placeOf(fix);
+  if (wasRolling && isSameRun(trip, fix) && !isOutOfCar(state)) trip.arrival = placeOf(fix);
   const isCrawling = state.motion?.activity === 'automotive' && (fix.speedMps ?? 0) >= STANDING_MPS;
   if (isCrawling && trip.progress && metresBetween(trip.progress, fix) > CRAWL_M) trip.progress = placeOf(fix);
 }
@@ -54,5 +63,6 @@ export function takeFix({ state, effects }: Turn, { t, lat, lon, speedMps, accur
   trip.track = track;
   if (!believed[0]) return;
   if (!previous && trip.source === 'auto') recoverStart(state, trip, believed[0]);
-  followCar(state, trip, fix, carPaceMps, previous);
+  const hasMoved = carPaceMps !== null && takeMovement(state, trip, fix, carPaceMps);
+  if (!hasMoved) takeSlowFix(state, trip, fix, previous);
 }

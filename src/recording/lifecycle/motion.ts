@@ -1,12 +1,9 @@
-import type { SensedEvent } from '@/types/sensing';
 import { metresBetween } from '../geo';
 import { addToTrail } from '../track/leadIn';
-import { CONFIRM_MS, type RecorderState, type Turn } from './state';
+import { CONFIRM_MS, type EventOf, type RecorderState, type Turn } from './state';
 import { noteMiss, wasLastSeenAtSpeed } from './trip';
 
 const LEFT_THE_PLACE_M = 500;
-
-type Reading = Extract<SensedEvent, { type: 'activity' }>;
 
 export function isOutOfCar({ motion, trip }: RecorderState): boolean {
   return motion !== null && !trip?.doubtsMotion && motion.activity !== 'automotive' && motion.activity !== 'stationary';
@@ -24,7 +21,7 @@ function resumesStillness({ motion, stillSince, trip }: RecorderState, t: number
   return t - motion.since < CONFIRM_MS && (trip.movedAt ?? 0) < motion.since;
 }
 
-export function takeReading(turn: Turn, { t, activity, confidence }: Reading) {
+export function takeReading(turn: Turn, { t, activity, confidence }: EventOf<'activity'>) {
   const { state } = turn;
   const { motion } = state;
   state.lastActivityAt = Math.max(state.lastActivityAt ?? t, t);
@@ -44,7 +41,7 @@ export function takeReading(turn: Turn, { t, activity, confidence }: Reading) {
   state.motion = { activity, t, since: motion?.activity === activity ? motion.since : t };
 }
 
-export function takeCoarse({ state }: Turn, seen: Extract<SensedEvent, { type: 'coarse' }>) {
+export function takeCoarse({ state }: Turn, seen: EventOf<'coarse'>) {
   if (!state.isArmed || state.trip?.track.mark) return;
   const before = state.trail.at(-1);
   state.trail = addToTrail(state.trail, seen);

@@ -16,8 +16,17 @@ export type RecorderEvent =
   | { type: 'launch'; t: number }
   /** The clock was found to have gone back, with no `clockChange` to say so. */
   | { type: 'clockSlip'; t: number; shiftMs: number }
+  | { type: 'fixClock'; fixClock: FixClock }
   | { type: 'allowance'; canRecord: boolean; canStartByItself: boolean }
   | { type: 'refusal'; reason: RefusalReason };
+
+export type EventOf<Type extends RecorderEvent['type']> = Extract<RecorderEvent, { type: Type }>;
+
+/** How far the receiver's timestamps run ahead of the phone's clock, and a lag that has yet to prove steady. */
+export interface FixClock {
+  aheadMs: number;
+  suspected: { aheadMs: number; since: number } | null;
+}
 
 export interface OpenTrip {
   id: string;
@@ -37,6 +46,11 @@ export interface OpenTrip {
   overruledAt: number;
   /** The car set off with the sensor saying otherwise, and it has not said automotive since. */
   doubtsMotion: boolean;
+  /**
+   * The app was dead for longer than the stop window, so the trip ends unless what was waiting fills the span.
+   * `launchedAt` is on the phone's clock, a change of which may also be waiting.
+   */
+  outage: { heardUntil: number; launchedAt: number } | null;
   fixCounts: { usable: number; poor: number; approximate: number };
 }
 
@@ -49,6 +63,7 @@ export interface RecorderState {
   inferredShiftMs: number | null;
   /** A tick far ahead was set aside, in case the next fix shows that the clock jumped. */
   doubtsClock: boolean;
+  fixClock: FixClock;
   canRecord: boolean;
   isArmed: boolean;
   lastActivityAt: number | null;
@@ -86,6 +101,7 @@ export type Effect =
   | { type: 'close'; tripId: string; ending: Ending }
   | { type: 'drop'; tripId: string }
   | { type: 'miss'; at: number; source: TripSource; outcome: RefusalReason | 'notConfirmed' }
+  | { type: 'stopHeard' }
   | { type: 'locate' };
 
 /** One step's private copy of the state, which the rules change in place. */
@@ -101,6 +117,7 @@ export const FRESH_STATE: RecorderState = {
   lastClockChangeAt: null,
   inferredShiftMs: null,
   doubtsClock: false,
+  fixClock: { aheadMs: 0, suspected: null },
   canRecord: false,
   isArmed: false,
   lastActivityAt: null,

@@ -1,57 +1,25 @@
 import { absorbForwardJump, takeClockMove } from './clock';
+import { takeCommand } from './commands';
 import { passTime } from './deadlines';
 import { takeFix } from './fixes';
 import { takeCoarse, takeReading } from './motion';
-import { STOP_WINDOW_MS, type Effect, type RecorderEvent, type RecorderState, type Turn } from './state';
-import { closeTrip, forgetPlace, noteMiss, openTrip, takeRefusal } from './trip';
-
-type Of<Type extends RecorderEvent['type']> = Extract<RecorderEvent, { type: Type }>;
-
-function takeCommand(turn: Turn, { type, t, command, source }: Of<'command' | 'press'>) {
-  const { state } = turn;
-  const { trip, lastCommand: last } = state;
-  const isRepeat = last !== null && (t < last.t || (t === last.t && command === last.command));
-  if (type === 'command' && isRepeat) return;
-  state.lastCommand = { t, command };
-  if (command === 'start') {
-    if (trip) return;
-    return state.canRecord ? openTrip(turn, source, t, t) : noteMiss(turn, source, 'notPermitted');
-  }
-  if (trip && (type === 'press' || t >= trip.startedAt)) return closeTrip(turn, trip, 'user', t);
-  if (state.drivingSince === null || t < state.drivingSince) return;
-  state.drivingSince = null;
-  state.awaits = 'realStop';
-}
-
-function takeAllowance(turn: Turn, { canRecord, canStartByItself }: Of<'allowance'>) {
-  const { state } = turn;
-  const wasArmed = state.isArmed;
-  state.canRecord = canRecord;
-  state.isArmed = canRecord && canStartByItself;
-  if (state.trip && !canRecord) closeTrip(turn, state.trip, 'interrupted', state.now);
-  if (state.isArmed === wasArmed) return;
-  state.drivingSince = null;
-  state.awaits = null;
-  forgetPlace(turn);
-}
-
-function takeLaunch(turn: Turn, t: number) {
-  const { state } = turn;
-  if (t - state.now <= STOP_WINDOW_MS) return;
-  state.drivingSince = null;
-  if (state.trip) closeTrip(turn, state.trip, 'interrupted', state.now);
-}
+import { narrowOutage, takeLaunch } from './outage';
+import { takeAllowance, takeRefusal } from './permission';
+import type { Effect, RecorderEvent, RecorderState, Turn } from './state';
 
 function take(turn: Turn, event: RecorderEvent) {
   const { state } = turn;
   if (event.type === 'allowance') return takeAllowance(turn, event);
   if (event.type === 'refusal') return takeRefusal(turn, event.reason);
-  if ('shiftMs' in event) takeClockMove(turn, event);
-  else if (event.type !== 'press' && event.type !== 'launch' && !absorbForwardJump(state, event)) return;
+  if (event.type === 'fixClock') return void (state.fixClock = event.fixClock);
+  if (event.type === 'launch') return takeLaunch(turn, event.t);
 
+  if (event.type === 'clockChange' || event.type === 'clockSlip') takeClockMove(turn, event);
+  else if (event.type !== 'press' && absorbForwardJump(state, event) === 'setAside') return;
+
+  // From here on, time is the recorder's own.
   const timed = { ...event, t: Math.round(event.t) - state.clockShiftMs };
-  // A launch passes no time, since what was sensed while the app was dead has yet to be heard.
-  if (timed.type === 'launch') return takeLaunch(turn, timed.t);
+  narrowOutage(turn, timed);
   passTime(turn, timed.t);
   if (timed.type === 'fix') takeFix(turn, timed);
   if (timed.type === 'coarse') takeCoarse(turn, timed);

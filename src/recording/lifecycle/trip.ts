@@ -28,6 +28,7 @@ export function openTrip({ state, effects, newId }: Turn, source: TripSource, st
     progress: null,
     overruledAt: openedAt,
     doubtsMotion: false,
+    outage: null,
     fixCounts: { usable: 0, poor: 0, approximate: 0 },
   };
   effects.push({ type: 'open', tripId: state.trip.id, source, startedAt: startedAt + state.clockShiftMs });
@@ -73,20 +74,4 @@ export function closeTrip(turn: Turn, trip: OpenTrip, cause: EndCause, at: numbe
 
 export function noteMiss({ state, effects }: Turn, source: TripSource, outcome: RefusalReason | 'notConfirmed') {
   effects.push({ type: 'miss', at: state.now + state.clockShiftMs, source, outcome });
-}
-
-/** The system would not turn location on. What was recorded is kept. */
-export function takeRefusal(turn: Turn, reason: RefusalReason) {
-  const { state, effects } = turn;
-  const { trip } = state;
-  if (!trip) return;
-  if (trip.fixCounts.usable > 0) {
-    // Opening the app within the stop window still resumes a trip that only needs the foreground.
-    if (reason === 'notPermitted') closeTrip(turn, trip, 'interrupted', state.now);
-    return;
-  }
-  state.trip = null;
-  if (trip.source === 'auto') state.awaits = 'freshEvidence';
-  effects.push({ type: 'drop', tripId: trip.id });
-  noteMiss(turn, trip.source, reason);
 }

@@ -1,4 +1,4 @@
-import { orderBatch } from '@/recording/lifecycle/clock';
+import { orderBatch } from '@/recording/lifecycle/batch';
 import type { RecorderEvent } from '@/recording/lifecycle/state';
 import type { SensedEvent } from '@/types/sensing';
 import { createEmitter, type Unsubscribe } from '@/utils/observable';

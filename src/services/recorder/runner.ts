@@ -13,9 +13,15 @@ export type RecordingDevice = Pick<Device, 'clock' | 'newId' | 'openDatabase' | 
 /** Sensing is told again this often even when nothing changed, since a level that is not renewed lapses. */
 const RENEW_MS = 10_000;
 
-function refusalOf(effect: Effect): RecorderNews[] {
+function newsOf(effect: Effect): RecorderNews[] {
+  if (effect.type === 'stopHeard') return [effect];
   if (effect.type !== 'miss' || effect.outcome === 'notConfirmed') return [];
   return [{ type: 'startRefused', source: effect.source, reason: effect.outcome }];
+}
+
+function isOnlyFixes(events: RecorderEvent[]): boolean {
+  const timed = events.filter((event) => 't' in event);
+  return timed.length > 0 && timed.every(({ type }) => type === 'fix');
 }
 
 /** Feeds events to the recorder, commits what follows and steers the sensors. Callers take turns. */
@@ -70,7 +76,7 @@ export async function openRunner(device: RecordingDevice, database: Database) {
     const effects = feed(events);
     // Saved before the sensors hear of it, so that a kill cannot leave satellites on with no trip stored.
     const saved = await save();
-    const refused = await steer(events.every(({ type }) => type === 'fix'));
+    const refused = await steer(isOnlyFixes(events));
     const savedAgain = refused.length > 0 ? await save() : [];
     const all = [...effects, ...refused];
     // Not awaited: the position comes back as a batch, which waits for this turn to end.
@@ -78,7 +84,7 @@ export async function openRunner(device: RecordingDevice, database: Database) {
 
     const isSaved = saved !== null && savedAgain !== null;
     publish(!isSaved);
-    const news = [...(saved ?? []), ...(savedAgain ?? []), ...all.flatMap(refusalOf)];
+    const news = [...(saved ?? []), ...(savedAgain ?? []), ...all.flatMap(newsOf)];
     if (state.trip && state.trip.id !== tripBefore) news.push({ type: 'started', tripId: state.trip.id });
     return { news, isSaved };
   }

@@ -28,7 +28,9 @@ export type RecorderNews =
   | { type: 'started'; tripId: string }
   | { type: 'finished'; tripId: string }
   | { type: 'discarded'; reason: DiscardReason; stoppedByUser: boolean }
-  | { type: 'startRefused'; source: TripSource; reason: RefusalReason };
+  | { type: 'startRefused'; source: TripSource; reason: RefusalReason }
+  /** A stop came with no trip to end. */
+  | { type: 'stopHeard' };
 
 export type AttemptOutcome = 'kept' | 'keptAsPassenger' | DiscardReason | 'notConfirmed' | RefusalReason;
 

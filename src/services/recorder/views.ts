@@ -6,7 +6,7 @@ import type { LiveTrip } from './types';
 const SIGNAL_LOST_MS = 30_000;
 
 export function liveTripOf({ trip, now, clockShiftMs }: RecorderState): LiveTrip | null {
-  if (!trip) return null;
+  if (!trip || trip.outage) return null;
   const { last } = trip.track.screening;
   return {
     tripId: trip.id,
@@ -18,7 +18,8 @@ export function liveTripOf({ trip, now, clockShiftMs }: RecorderState): LiveTrip
 }
 
 function levelOf({ trip, drivingSince, isArmed }: RecorderState): SensingLevel {
-  if (trip) return 'recording';
+  // After an outage the phone stays awake without satellites, so that a tick comes to settle the trip.
+  if (trip) return trip.outage ? 'confirming' : 'recording';
   if (drivingSince !== null) return 'confirming';
   return isArmed ? 'idle' : 'off';
 }

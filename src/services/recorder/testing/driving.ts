@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { buildDrive, cruise, stop, type DrivePlan, type Leg } from '@/simulator/drives';
 import type { Rig } from '@/simulator/replay/rig';
-import type { Activity, Confidence, SensedEvent } from '@/types/sensing';
+import type { Activity, CommandSource, Confidence, SensedEvent } from '@/types/sensing';
 
 export const T0 = Date.UTC(2027, 0, 6, 8);
 export const MINUTE = 60_000;
@@ -16,8 +16,8 @@ export function reading(seconds: number, activity: Activity, confidence: Confide
   return { type: 'activity', t: at(seconds), activity, confidence };
 }
 
-export function command(seconds: number, what: 'start' | 'stop'): SensedEvent {
-  return { type: 'command', t: at(seconds), command: what, source: 'control' };
+export function command(seconds: number, what: 'start' | 'stop', source: CommandSource = 'control'): SensedEvent {
+  return { type: 'command', t: at(seconds), command: what, source };
 }
 
 export const inOrder = (...events: SensedEvent[]) => events.sort((a, b) => a.t - b.t);
