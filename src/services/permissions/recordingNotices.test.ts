@@ -104,6 +104,36 @@ describe('a start refused off screen', () => {
     expect(services.recorder.status.get().live).toBeNull();
   });
 
+  type App = Awaited<ReturnType<typeof refusedStart>>;
+
+  test.each<[string, (app: App) => Promise<void>]>([
+    ['the car disconnects', ({ phone }) => phone.command('stop', 'carconnect')],
+    ['the account is deleted', ({ services }) => services.account.delete()],
+  ])('is withdrawn when %s', async (_name, act) => {
+    const app = await refusedStart();
+    const { phone, services } = app;
+    await phone.advance(5000);
+    await act(app);
+    await settle();
+    expect(phone.notices.get()).toEqual([]);
+    expect(await phone.device.keyValue.getItem('heldStart')).toBeNull();
+
+    phone.tapNotice('tapToStart');
+    await settle();
+    expect(services.recorder.status.get().live).toBeNull();
+  });
+
+  test('is held again when the car drops out and comes back within one wake', async () => {
+    const { phone } = await refusedStart();
+    await phone.advance(5000);
+    const t = phone.clock.now();
+    await phone.deliver(
+      { type: 'command', t: t - 2000, command: 'stop', source: 'carconnect' },
+      { type: 'command', t, command: 'start', source: 'carconnect' },
+    );
+    expect(phone.notices.get()).toMatchObject([{ title: 'Tap to start' }]);
+  });
+
   test('is not retried for ever by a phone that keeps refusing', async () => {
     const { phone, services } = await refusedStart();
     vi.spyOn(phone.device.sensing, 'request').mockResolvedValue('needsForeground');
