@@ -45,7 +45,7 @@ export default function CarPhotoScreen() {
         </RowGroup>
       )}
       <Button
-        look="inset"
+        look={preview ? 'inset' : 'filled'}
         icon="camera-outline"
         label={words.camera}
         disabled={job !== null}

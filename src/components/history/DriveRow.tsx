@@ -36,12 +36,12 @@ export function DriveRow({ trip, today, isEditing }: Props) {
           testID="drive-row"
           style={[
             styles.row,
-            !hasLargeText && styles.beside,
+            hasLargeText ? styles.stacked : styles.beside,
             { backgroundColor: palette.page, borderColor: palette.line },
           ]}
         >
           <Tap
-            style={[styles.summary, !hasLargeText && styles.words]}
+            style={[styles.summary, hasLargeText ? styles.wide : styles.words]}
             onPress={() => !isMoving && router.push(`/drive/${trip.id}`)}
           >
             <ScoreRing score={trip.score} size={space.xxl} />
@@ -84,9 +84,11 @@ export function DriveRow({ trip, today, isEditing }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingRight: space.md, borderBottomWidth: 1 },
+  stacked: { alignItems: 'flex-end' },
+  wide: { alignSelf: 'stretch' },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: 0 },
   words: { flex: 1 },
   passenger: { alignItems: 'center', justifyContent: 'center' },
-  passengerBeneath: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm, paddingBottom: space.sm },
+  passengerBeneath: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
 });

@@ -38,9 +38,10 @@ export function Txt({ size, ink = 'ink', weight, centred, maxScale, style, ...re
   );
 }
 
-/** The small upper-case label over a figure, a group or a choice. */
+/** The small label over a figure, a group or a choice. In Japanese, capitals would only spoil a unit or a name. */
 export function Label({ style, ...rest }: TxtProps) {
-  return <Txt size="caption" ink="softInk" weight={600} {...rest} style={[styles.label, style]} />;
+  const isLatin = useAppearance().language !== 'ja';
+  return <Txt size="caption" ink="softInk" weight={600} {...rest} style={[isLatin && styles.label, style]} />;
 }
 
 const styles = StyleSheet.create({

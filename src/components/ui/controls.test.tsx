@@ -80,6 +80,6 @@ test('text follows the text size up to double, and a large figure stays as it is
       <Txt size="hero">Figure</Txt>
     </>,
   );
-  expect(screen.getByText('Body')).toHaveStyle({ fontSize: '32px', lineHeight: '48px' });
-  expect(screen.getByText('Figure')).toHaveStyle({ fontSize: '48px' });
+  expect(screen.getByText('Body').style).toMatchObject({ fontSize: '32px', lineHeight: '48px' });
+  expect(screen.getByText('Figure').style.fontSize).toBe('48px');
 });

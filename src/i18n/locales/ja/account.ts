@@ -39,7 +39,7 @@ export const account: Dictionary['account'] = {
   waiting: (count) => `${count}件の変更が同期待ちです`,
   setAside: '集計されなかったドライブ',
   blocked: {
-    title: 'ブロック中のドライバー',
+    title: 'ブロックリスト',
     empty: 'ブロック中のドライバーはいません',
     emptyHelp: 'リーグやフレンドで行をタップするとブロックできます。',
     help: 'ブロック中はハンドル名が表示されません。解除してもフレンドには戻りません。',
