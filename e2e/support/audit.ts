@@ -4,11 +4,14 @@ import { layoutFaults } from './layoutFaults';
 
 const SHEET = '[role=dialog]';
 
-/** Waits until nothing has moved for a few frames. */
+/** Waits until nothing but a spinner has moved for a few frames. */
 function settle(page: Page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
-    const places = () => [...document.querySelectorAll('div')].map((each) => each.getBoundingClientRect().y).join();
+    const places = () =>
+      [...document.querySelectorAll('div:not([role=progressbar] *)')]
+        .map((each) => each.getBoundingClientRect().y)
+        .join();
     for (let still = 0, before = ''; still < 4;) {
       await new Promise(requestAnimationFrame);
       const now = places();

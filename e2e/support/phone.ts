@@ -33,7 +33,7 @@ export function playDrive(page: Page, sample: SampleName = 'commute', { daysAgo 
   return play(page, daysAgo, (panel) => panel.getByRole('button', { name: en.samples[sample].title }).click());
 }
 
-export function playFile(page: Page, file: LogFile, { daysAgo = 0 } = {}) {
+function playFile(page: Page, file: LogFile, { daysAgo = 0 } = {}) {
   return play(page, daysAgo, (panel) => panel.locator('input[type=file]').setInputFiles(file));
 }
 
