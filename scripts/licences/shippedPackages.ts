@@ -6,7 +6,7 @@ import { join } from 'node:path';
 const PACKAGE_IN_PATH = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 const npx = (...args: string[]) =>
-  execFileSync('npx', args, { env: { ...process.env, EXPO_OFFLINE: '1' }, encoding: 'utf8' });
+  execFileSync('npx', args, { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }, encoding: 'utf8' });
 
 function bundledPackages(): string[] {
   const folder = mkdtempSync(join(tmpdir(), 'licences-'));
