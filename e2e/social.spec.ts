@@ -19,7 +19,7 @@ test('acceptance 6: a friend sees Driving within 30 s, and no place', async ({ p
 test('acceptance 8: a drive recorded offline reaches the league on reconnecting', async ({ page }) => {
   await onboard(page);
   await openTab(page, 'League');
-  await expect(page.getByText('No league yet this week')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No league yet this week' })).toBeVisible();
   await setOnline(page, false);
   await driveAndLeaveRecap(page);
   await page.reload();
@@ -74,7 +74,7 @@ test('acceptance 11: deleting the account returns to onboarding with nothing lef
   await page.getByRole('textbox', { name: 'Handle', exact: true }).fill(handle);
   for (const name of ['Continue', 'Skip', 'Continue', 'Create account']) await press(page, name);
   await openTab(page, 'Drives');
-  await expect(page.getByText('No drives yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No drives yet' })).toBeVisible();
 });
 
 test('an invite link opened before onboarding makes a friend after it', async ({ page, newPhone }) => {
