@@ -35,20 +35,30 @@ export function shiftDate(date: LocalDate, days: number): LocalDate {
 /** date-fns reads a `Date` in the machine's own zone. Noon there is on the same date in any zone and season. */
 const atNoon = (date: LocalDate) => new Date(`${date}T12:00:00`);
 
-export function weekOfDate(date: LocalDate): WeekId {
+/** Nearly every call asks about the same few days, and the calendar has few enough to keep them all. */
+function remembering(compute: (key: string) => string) {
+  const known = new Map<string, string>();
+  return (key: string) => {
+    const value = known.get(key) ?? compute(key);
+    known.set(key, value);
+    return value;
+  };
+}
+
+export const weekOfDate = remembering((date: LocalDate): WeekId => {
   const noon = atNoon(date);
   return `${getISOWeekYear(noon)}-W${String(getISOWeek(noon)).padStart(2, '0')}`;
-}
+});
 
 export function weekAt(epochMs: number, utcOffsetMin: number): WeekId {
   return weekOfDate(localDateAt(epochMs, utcOffsetMin));
 }
 
-export function mondayOf(weekId: WeekId): LocalDate {
+export const mondayOf = remembering((weekId: WeekId): LocalDate => {
   const [year, week] = weekId.split('-W');
   // 4 January is always in week 1.
   return lightFormat(startOfISOWeek(setISOWeek(atNoon(`${year}-01-04`), Number(week))), DATE_PATTERN);
-}
+});
 
 export function shiftWeek(weekId: WeekId, weeks: number): WeekId {
   return weekOfDate(shiftDate(mondayOf(weekId), weeks * 7));
