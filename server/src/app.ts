@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { requireDriver } from './accounts/authentication';
 import { accountRoutes, signUpRoutes } from './accounts/routes';
@@ -12,6 +12,7 @@ import { MAX_JSON_BYTES, rateLimits } from './http/limits';
 import { describeApi } from './http/openApi';
 import { Refusal, sendError } from './http/refusal';
 import { serializeReplies } from './http/replies';
+import { describeRequest, RequestLog } from './http/requestLog';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { invitePageRoutes, inviteRoutes } from './invites/routes';
 import { leagueRoutes } from './leagues/routes';
@@ -48,9 +49,6 @@ const FEATURES = [
   siteRoutes,
 ];
 
-/** The route's pattern alone: a real path can hold an invite code or a photo's id, and an address is a place. */
-const describeRequest = ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url });
-
 /** Many clients label every request as JSON, also one that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -64,6 +62,7 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
   const { logLevel, trustedProxies, corsOrigins } = context.config;
   const app = Fastify({
     logger: { level: logLevel, stream: logStream, serializers: { req: describeRequest } },
+    logController: new RequestLog(),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
