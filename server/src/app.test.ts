@@ -59,6 +59,24 @@ describe('every route', () => {
     }
   });
 
+  it.each(ROUTES.filter(([method]) => method !== 'GET'))(
+    '%s %s minds a bad token before a bad body',
+    async (method, path) => {
+      const headers = { authorization: 'Bearer unknown', 'content-type': 'application/json' };
+      for (const body of ['{', '{}', JSON.stringify(summaryOf(1, world.now))]) {
+        expect((await world.app.inject({ method, url: fill(path), body, headers })).statusCode).toBe(401);
+      }
+    },
+  );
+
+  it.each(ROUTES.slice(0, -1))('%s %s answers 403 to a suspended driver', async (method, path, body) => {
+    const driver = await world.signUp();
+    await world.db.query(`UPDATE users SET suspended_reason = 'A reason'`);
+    const before = await world.dump();
+    expect((await driver.call(method, fill(path), body)).json()).toEqual({ code: 'suspended', message: 'A reason' });
+    expect(await world.dump()).toBe(before);
+  });
+
   it("neither shows nor changes one driver's data for another's token", async () => {
     const [owner, friend] = await world.signUpFriends();
     const [stranger, blocked] = [await world.signUp(), await world.signUp()];
@@ -119,7 +137,7 @@ describe('every route', () => {
   });
 });
 
-it('logs routes, and no token, code or address', async () => {
+it('logs the route of a refusal, and no token, code or address', async () => {
   const log = new PassThrough();
   const app = await appWith({}, log);
   const { token } = await world.signUp();
