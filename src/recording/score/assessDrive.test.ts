@@ -49,6 +49,24 @@ async function record(fixes, { batchSize, copies = 1, restartAt = -1 }) {
   return { score: trip.score, breakdown: breakDownScore(trip), events: await trips.events(trip.id) };
 }
 
+test.each([2, 3, 4, 5, 10])('%i fixes a second give the events of one a second', async (rate) => {
+  const { fixes } = buildDrive({
+    startAt: START,
+    legs: [cruise(80, 60), brake(3.9, 2), cruise(60, 60), brake(3.2, 4), stop(10)],
+  });
+  // Such receivers often work out a speed only once a second.
+  const dense = fixes.flatMap((fix, i) => {
+    const next = fixes[i + 1] ?? fix;
+    return Array.from({ length: rate }, (_, part) => {
+      const between = (key: 't' | 'lat' | 'lon') => fix[key] + ((next[key] - fix[key]) * part) / rate;
+      return { ...fix, t: Math.round(between('t')), lat: between('lat'), lon: between('lon') };
+    });
+  });
+  const { events } = await record(fixes, { batchSize: 5 });
+  expect(events).toMatchObject([{ type: 'harshBrake' }]);
+  expect((await record(dense, { batchSize: 5 * rate })).events).toEqual(events);
+});
+
 test('batching, duplicates and a restart change neither the score nor its events', async () => {
   const legs = [stop(5), launch(4, 4), cruise(140, 90), brake(5, 3), cruise(60, 60), stop(20)];
   const anyDelivery = fc.record({

@@ -11,10 +11,11 @@ describe('a real manoeuvre', () => {
   test.each([
     ['one sharp second down', [20, 15.5], ['harshBrake']],
     ['one sharp second up', [15, 19], ['harshAccel']],
+    ['one sharp second after a speed repeated by chance', [20, 20.2, 20.1, 20.1, 15.6, 15.5], ['harshBrake']],
     ['a brake that straddles two fixes', [24, 21.8, 16.8, 16.3], ['harshBrake']],
     ['a long emergency stop', [30, 22, 14, 6, 0], ['harshBrake']],
     ['a brake that eases for a second', [30, 25, 20, 19.5, 14.5, 9.5], ['harshBrake']],
-    ['a brake and then a launch', [20, 15, 10, 10, 14, 18], ['harshBrake', 'harshAccel']],
+    ['a brake and then a launch', [20, 15, 10, 10.1, 14, 18], ['harshBrake', 'harshAccel']],
     ['two brakes some seconds apart', [30, 25, ...held(20, 8), 15, 10], ['harshBrake', 'harshBrake']],
     ['exactly 3.5 m/s² down', [20.1, 16.6, 13.1, 9.6], []],
     ['exactly 3 m/s² up', [5.3, 8.3, 11.3, 14.3], []],
@@ -55,6 +56,26 @@ describe('receiver noise', () => {
 
   test('a receiver catching up with the car costs nothing', () => {
     expect(kindsIn(trackOf(amid([2, 5.6, 8.4, 10]), amid([2, 40, 20, 10])))).toEqual([]);
+  });
+
+  test.each([
+    ['once', [5, 7, 9, 9, 13, 15, 17]],
+    ['for four seconds', [10, ...held(10.2, 5), 15.2, 15.3]],
+    ['at every other fix', [10, 10.2, 10.2, 14, 14, 14.1, 14.1, 14.2]],
+  ])('a speed that is repeated %s while the car gains gently costs nothing', (_, speeds) => {
+    expect(kindsIn(trackOf(amid(speeds)))).toEqual([]);
+  });
+
+  test('firm braking costs nothing when one fix is stamped early', () => {
+    const points = trackOf(amid([20, 17, 14, 11, 8])).map((point, i) =>
+      i === 21 ? { ...point, t: point.t - 200 } : point,
+    );
+    expect(kindsIn(points)).toEqual([]);
+  });
+
+  test('a receiver catching up costs nothing at a fix every two seconds either', () => {
+    const points = trackOf(amid([2, 3.6, 6.3, 11.1, 11.5]), amid([2, 3.6, 26, 11.1, 11.5]));
+    expect(kindsIn(points.filter((_, i) => i % 2 === 0))).toEqual([]);
   });
 
   test('a twin fix with another speed costs nothing', () => {

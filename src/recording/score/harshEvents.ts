@@ -1,5 +1,5 @@
 import type { DriveEvent } from '@/types/trip';
-import { paceBetween, secondsBetween } from '../geo';
+import { metresBetween, paceBetween, secondsBetween } from '../geo';
 import { NOISE_RULES, SCORE_RULES } from './rules';
 import { isOver, lastOf, peakOf, runsOf, sumOf, type Step } from './steps';
 
@@ -19,13 +19,14 @@ interface Manoeuvre {
   after: Push[];
 }
 
-const { calmSteps, calmMps2, catchUpMps, manoeuvreMps2, positionToleranceMps } = NOISE_RULES;
+const { calmSteps, calmMps2, catchUpM, manoeuvreMps2, positionToleranceMps } = NOISE_RULES;
 
 function manoeuvresIn(stretch: Step[], kind: HarshKind): Manoeuvre[] {
   const direction = kind === 'harshBrake' ? -1 : 1;
   const all = stretch.map((step, index) => {
     const gain = step.changeMps * direction;
-    return { ...step, index, gain, rate: gain / step.seconds };
+    // A step stamped as under a second is more often a late timestamp than a short step.
+    return { ...step, index, gain, rate: gain / Math.max(1, step.seconds) };
   });
   const steep = all.filter(({ rate }) => rate > manoeuvreMps2);
   return runsOf(steep, (a, b) => a.index + 1 === b.index).map((pushes) => {
@@ -43,7 +44,10 @@ function isSpike({ pushes, before, after }: Manoeuvre): boolean {
 
 /** A receiver that has fallen behind leaps forward in place and in speed together. */
 function isCatchingUp({ pushes }: Manoeuvre): boolean {
-  return pushes.some(({ from, to, changeMps }) => changeMps > 0 && paceBetween(from, to) - to.speedMps > catchUpMps);
+  return pushes.some(
+    ({ from, to, changeMps, meanMps, seconds }) =>
+      changeMps > 0 && metresBetween(from, to) - meanMps * seconds > catchUpM,
+  );
 }
 
 /** Noise jumps once. A car carries on in the steps beside, to two seconds' worth of the threshold or more. */

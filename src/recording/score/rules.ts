@@ -16,8 +16,10 @@ export const SCORE_RULES = {
 
 /** What tells a manoeuvre from a receiver's noise. */
 export const NOISE_RULES = {
-  /** Readings closer than this are twins, and the step between them is all jitter. */
-  minStepS: 0.75,
+  /** Closer than `least`, readings are twins. Short of `wanted`, one gives way to the next if that is within `most`. */
+  stepS: { least: 0.75, wanted: 0.95, most: 1.35 },
+  /** Readings this close in speed are a steady pace, in which one exact repeat may be chance. */
+  steadyMps: 1,
   /** A longer step is a gap: nothing is known of what the car did in it. */
   maxStepS: 3.5,
   /** Steady speed can be trusted across a longer silence than a manoeuvre can. */
@@ -33,8 +35,8 @@ export const NOISE_RULES = {
   calmMps2: 0.5,
   /** How far speed by position may differ, on average, from the reported speed on those sides. */
   positionToleranceMps: 3,
-  /** Positions that outrun the reported speed by this much are a receiver catching up with the car. */
-  catchUpMps: 10,
+  /** A position this far beyond where the reported speeds lead is a receiver catching up with the car. */
+  catchUpM: 12,
   /** Events of one kind that are closer than this are one manoeuvre. */
   sameManoeuvreS: 3,
   /** Time over the limit with a shorter pause than this is listed as one stretch. */

@@ -15,15 +15,22 @@ export interface Step {
 
 const hasSpeed = (point: TrackPoint): point is Reading => point.speedMps !== null && point.speedMps >= 0;
 
+/** A fast receiver is read about once a second, and one with uneven timestamps keeps what it can. */
+function isTooSoon(last: TrackPoint, point: TrackPoint, next: TrackPoint | undefined): boolean {
+  const { least, wanted, most } = NOISE_RULES.stepS;
+  const seconds = secondsBetween(last, point);
+  return seconds < least || (seconds < wanted && next !== undefined && secondsBetween(last, next) <= most);
+}
+
 /** The parts of a track that satellites measured, without inaccurate points, twins and duplicates. */
 function measuredParts(points: readonly TrackPoint[]): TrackPoint[][] {
   let part: TrackPoint[] = [];
   const parts = [part];
-  for (const point of points) {
+  for (const [i, point] of points.entries()) {
     const last = part.at(-1);
     if (last && point.t <= last.t) continue;
     if (point.isEstimated) parts.push((part = []));
-    else if (last && secondsBetween(last, point) < NOISE_RULES.minStepS) continue;
+    else if (last && isTooSoon(last, point, points[i + 1])) continue;
     if ((point.accuracyM ?? 0) <= SCORE_RULES.worstAccuracyM) part.push(point);
   }
   return parts;
@@ -36,10 +43,29 @@ function isFalseZero(point: TrackPoint, before: TrackPoint | undefined, after: T
   return legs.every((speed) => speed === undefined || speed > NOISE_RULES.falseZeroMps);
 }
 
+/**
+ * A receiver with no new speed repeats the last, and then leaps by all that it missed. A speed that stays exactly
+ * the same for a few seconds before a leap was therefore measured only once.
+ */
+function withoutStaleSpeeds(readings: Reading[]): Reading[] {
+  const holds = runsOf(readings, (a, b) => a.speedMps === b.speedMps);
+  const speedOf = (i: number) => holds[i]?.[0].speedMps ?? NaN;
+  const leapsAfter = (i: number) => Math.abs(speedOf(i + 1) - speedOf(i)) > NOISE_RULES.steadyMps;
+  return holds.flatMap((hold, i) => {
+    const [first] = hold;
+    const next = holds[i + 1];
+    if (!next || first.speedMps === 0 || !leapsAfter(i)) return hold;
+    const isCruise = secondsBetween(first, next[0]) > NOISE_RULES.maxSpeedingStepS;
+    const isChance = hold.length === 2 && next.length === 1 && !leapsAfter(i - 1) && !leapsAfter(i + 1);
+    return isCruise || isChance ? hold : [first];
+  });
+}
+
 /** No step crosses an estimated leg or a long silence, so nothing can be charged there. */
 export function measuredSteps(points: readonly TrackPoint[]): Step[] {
   return measuredParts(points).flatMap((part) => {
-    const readings = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
+    const spoken = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
+    const readings = withoutStaleSpeeds(spoken);
     return readings.flatMap((to, i) => {
       const from = readings[i - 1];
       if (!from) return [];

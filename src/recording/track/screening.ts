@@ -3,7 +3,8 @@ import { metresBetween, secondsBetween } from '../geo';
 
 const MAX_ACCURACY_M = 50;
 export const ASSUMED_ACCURACY_M = 10;
-const MIN_SPACING_MS = 400;
+/** Closer fixes are twins. Every whole second of a receiver that gives up to ten a second gets through. */
+const MIN_SPACING_MS = 180;
 /** Above any train and below any airliner. */
 const TOP_SPEED_MPS = 110;
 const SPEED_GAIN_MPS2 = 3;
