@@ -20,15 +20,18 @@ export interface SettledTrip {
   points: TrackPoint[];
 }
 
-function measure(fixes: Fix[]): { believed: Fix[]; measuredM: number } {
+/** `strides` is the route without the jitter of single fixes. */
+function measure(fixes: Fix[]): { believed: Fix[]; strides: Fix[]; measuredM: number } {
   const believed: Fix[] = [];
+  const strides: Fix[] = [];
   let track = NEW_TRACK;
   for (const fix of fixes) {
     const next = extendTrack(track, fix);
+    if (next.track.mark && next.track.mark !== track.mark) strides.push(next.track.mark);
     track = next.track;
     believed.push(...next.believed);
   }
-  return { believed, measuredM: trackDistanceM(track) };
+  return { believed, strides, measuredM: trackDistanceM(track) };
 }
 
 function isGap(from: Fix | undefined, to: Fix): boolean {
@@ -41,12 +44,12 @@ export function settleTrip(
   fixes: Fix[],
 ): SettledTrip | null {
   if (arrivedAt === null) return null;
-  const { believed, measuredM } = measure(fixes.filter(({ t }) => t <= arrivedAt));
+  const { believed, strides, measuredM } = measure(fixes.filter(({ t }) => t <= arrivedAt));
   const [firstFix] = believed;
   if (!firstFix) return null;
 
   const leadIn = ending.leadIn.filter(({ t }) => t < firstFix.t);
-  const estimatedM = Math.round(leadInDistanceM(leadIn, firstFix));
+  const estimatedM = Math.round(leadInDistanceM(leadIn, firstFix, strides));
   const distanceM = Math.round(measuredM) + estimatedM;
   const durationS = Math.round((arrivedAt - startedAt) / 1000);
   if (distanceM < TRIP_LIMITS.minDistanceM || durationS < TRIP_LIMITS.minDurationS) return null;

@@ -10,8 +10,8 @@ const MAX_LEG_MPS = 45;
 const WALKING_MPS = 1.7;
 const RED_LIGHT_S = 120;
 const TOWN_MPS = 10;
-/** Over a longer stretch, roads wind about the straight lines that join the places. */
-const DETOUR = { afterM: 1000, share: 0.1 };
+/** How much of the measured route shows how the roads wind, and the most that they are believed to. */
+const WINDING = { sampleM: 5000, atMost: 1.3 };
 
 /** The places of the last 15 minutes, and the one rested at before them. */
 export function addToTrail(trail: Place[], seen: Place & { accuracyM: number | null }): Place[] {
@@ -48,7 +48,25 @@ export function joinLeadIn(trail: Place[], firstFix: Fix, noticedAt: number): Pl
   return [{ ...origin, t: leftAt }, ...passed];
 }
 
-export function leadInDistanceM(leadIn: Place[], firstFix: Place): number {
-  const straightM = leadIn.reduce((sum, place, i) => sum + metresBetween(place, leadIn[i + 1] ?? firstFix), 0);
-  return straightM + DETOUR.share * Math.max(0, straightM - DETOUR.afterM);
+/** How much longer the start of a route is than straight lines of `chordM` along it, or than one if it is shorter. */
+function windingOf(route: Place[], chordM: number): number {
+  const sum = { roadM: 0, straightM: 0 };
+  let [from] = route;
+  let roadM = 0;
+  for (const [i, place] of route.entries()) {
+    if (!from || sum.roadM >= WINDING.sampleM) break;
+    roadM += metresBetween(route[i - 1] ?? place, place);
+    const isOnlyChord = i === route.length - 1 && sum.straightM === 0;
+    if (metresBetween(from, place) < chordM && !isOnlyChord) continue;
+    sum.roadM = roadM;
+    sum.straightM += metresBetween(from, place);
+    from = place;
+  }
+  return sum.straightM > 0 ? Math.min(WINDING.atMost, sum.roadM / sum.straightM) : 1;
+}
+
+/** Each leg is taken to wind as much as `route`, the measured roads that follow, does over the same length. */
+export function leadInDistanceM(leadIn: Place[], firstFix: Place, route: Place[] = []): number {
+  const legsM = leadIn.map((place, i) => metresBetween(place, leadIn[i + 1] ?? firstFix));
+  return legsM.reduce((sum, legM) => sum + legM * windingOf(route, legM), 0);
 }
