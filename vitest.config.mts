@@ -6,6 +6,10 @@ const { inlined, ...forComponents } = reactNativeWeb;
 
 export default defineConfig({
   test: {
+    coverage: {
+      include: ['{app,src,contract/src,server/src,admin/src}/**/*.{ts,tsx}'],
+      exclude: ['**/testing/**', '**/*.d.ts'],
+    },
     projects: [
       {
         resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
