@@ -12,8 +12,12 @@ import { PREVIEW } from './preview/sites';
 const folder = mkdtempSync(join(tmpdir(), 'check-package-'));
 const program = join(folder, 'node_modules/.bin/driving-tracker-server');
 const npm = (cwd: string, ...args: string[]) => execFileSync('npm', args, { cwd, encoding: 'utf8' }).trim();
-const environment = (settings: NodeJS.Dict<string>) =>
-  ({ PATH: process.env.PATH, PORT: '0', ...settings }) as NodeJS.ProcessEnv;
+const environment = (settings: object): NodeJS.ProcessEnv => ({
+  NODE_ENV: 'development',
+  PATH: process.env.PATH,
+  PORT: '0',
+  ...settings,
+});
 
 async function serve(context: TestContext, settings = {}): Promise<string> {
   const server = spawn(program, { cwd: folder, env: environment(settings), stdio: ['ignore', 'pipe', 'inherit'] });
