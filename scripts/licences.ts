@@ -3,8 +3,11 @@ import { getProjectLicenses } from 'generate-license-file';
 import { COPYRIGHT_LINE, MISSING_TEXTS, WORKS } from './licences/credits';
 import { shippedPackages } from './licences/shippedPackages';
 
+const RULED_LINE = /^\s*[-=]{4,}\s*$/gm;
+
 const unwrap = (text: string) =>
   text
+    .replace(RULED_LINE, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
