@@ -31,7 +31,16 @@ const SHARED_SOURCES = ['contract', 'package-lock.json'];
 export const PREVIEW: Site = {
   name: 'the browser preview',
   folder: fromRoot('dist'),
-  sources: ['app', 'src', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js', ...SHARED_SOURCES].map(fromRoot),
+  sources: [
+    'app',
+    'src',
+    'assets',
+    'index.ts',
+    'app.config.ts',
+    'metro.config.js',
+    'metro.transformer.js',
+    ...SHARED_SOURCES,
+  ].map(fromRoot),
   build: exportWebApp,
 };
 
