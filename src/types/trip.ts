@@ -1,9 +1,9 @@
 import type { CommandSource, Fix, Position } from './sensing';
 
-export type TripState = 'recording' | 'finishing' | 'done' | 'discarded';
+type TripState = 'recording' | 'finishing' | 'done' | 'discarded';
 export type TripSource = 'auto' | CommandSource;
 
-export interface Trip {
+interface Trip {
   id: string;
   startedAt: number;
   endedAt: number | null;

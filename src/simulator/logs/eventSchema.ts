@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DriveLogError, type LogEvent } from './types';
 
-const TIME_RANGE = { min: Date.UTC(1990, 0), max: Date.UTC(2100, 0) };
+export const TIME_RANGE = { min: Date.UTC(1990, 0), max: Date.UTC(2100, 0) };
 const NOT_A_TIME = 'expected a time between 1990 and 2100, in epoch milliseconds';
 
 const time = z.number(NOT_A_TIME).min(TIME_RANGE.min, NOT_A_TIME).max(TIME_RANGE.max, NOT_A_TIME).transform(Math.round);

@@ -1,13 +1,14 @@
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { metresBetween } from '@/recording/geo';
 import type { Fix } from '@/types/sensing';
-import { toLogEvent } from './eventSchema';
+import { TIME_RANGE, toLogEvent } from './eventSchema';
 import { DriveLogError, type LogEvent } from './types';
 
 const BREAK = { ms: 15 * 60_000, metres: 150 };
-const HAS_ZONE = /\d:\d\d.*(Z|[+-]\d\d(:?\d\d)?)$/;
+const HAS_ZONE = /:\d\d([.,]\d+)?(Z|[+-]\d\d(:?\d\d)?)$/;
+const MAX_TIME_LENGTH = 40;
+const MAX_DEPTH = 100;
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -15,6 +16,7 @@ const parser = new XMLParser({
   removeNSPrefix: true,
   parseTagValue: false,
   processEntities: false,
+  maxNestedTags: MAX_DEPTH,
 });
 
 function children(node: unknown, name: string): unknown[] {
@@ -38,10 +40,13 @@ function findNumber(node: unknown, name: RegExp): number | undefined {
 
 function timeOf(text: string, where: string): number {
   // GPX times are UTC, so one with no zone must not be read on this computer's clock.
-  const upper = text.toUpperCase();
-  const date = parseISO(HAS_ZONE.test(upper) ? upper : `${upper}Z`);
-  if (isValid(date)) return date.getTime();
-  throw new DriveLogError(`${where} has the time "${text.slice(0, 40)}". Expected one like 2027-01-06T08:30:00Z.`);
+  const shown = text.slice(0, MAX_TIME_LENGTH);
+  const upper = shown.toUpperCase();
+  const t = parseISO(HAS_ZONE.test(upper) ? upper : `${upper}Z`).getTime();
+  if (shown === text && t >= TIME_RANGE.min && t <= TIME_RANGE.max) return t;
+  throw new DriveLogError(
+    `${where} has the time "${shown}". Expected one like 2027-01-06T08:30:00Z, from 1990 to 2100.`,
+  );
 }
 
 function fixOf(point: unknown, index: number): LogEvent[] {
@@ -59,14 +64,23 @@ function fixOf(point: unknown, index: number): LogEvent[] {
   return [toLogEvent(fix, where)];
 }
 
-function parse(text: string): unknown {
-  const verdict = XMLValidator.validate(text);
-  if (verdict !== true) throw new DriveLogError(`The XML is broken at line ${verdict.err.line}: ${verdict.err.msg}`);
+/** Stops at once at the limit of depth, and lets most other damage pass. */
+function parseLeniently(text: string): unknown {
   try {
     return parser.parse(text);
   } catch (error) {
-    throw new DriveLogError(`The XML cannot be read: ${String(error)}`);
+    throw new DriveLogError(`The XML cannot be read: ${String(error).slice(0, 200)}`);
   }
+}
+
+function parse(text: string): unknown {
+  const parsed = parseLeniently(text);
+  const verdict = XMLValidator.validate(text);
+  if (verdict === true) return parsed;
+  const { line, msg } = verdict.err;
+  // The validator reports a file that was cut short as a list of the open tags, at line 1.
+  if (msg.startsWith("Invalid '[")) throw new DriveLogError('The XML is broken: it ends before its tags are closed.');
+  throw new DriveLogError(`The XML is broken at line ${line}: ${msg.slice(0, 200)}`);
 }
 
 /** A track has no motion readings, so Start is pressed at its beginning and after each long break. */

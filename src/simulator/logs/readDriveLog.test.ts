@@ -34,7 +34,9 @@ it.each([
   [' \n', 'empty'],
   ['time,lat,lon\n1,2,3', 'not a drive log'],
   ['<kml></kml>', 'not GPX'],
-  ['<gpx><trk>', 'XML is broken'],
+  ['<gpx><trk>', 'ends before its tags are closed'],
+  ['<gpx>\n<trk></gpx>', 'XML is broken at line 2'],
+  [gpx(point('<time>1901-12-13T20:45:52Z</time>')), 'from 1990 to 2100'],
   ['<gpx><rte><rtept lat="1" lon="2"/></rte></gpx>', 'no track points'],
   [gpx(point('')), 'no times'],
   [gpx(point('<time>06/01/2027</time>')), 'Track point 1 has the time "06/01/2027"'],
@@ -44,6 +46,19 @@ it.each([
   [JSON.stringify({ ...fix, t: t / 1000 }), 'epoch milliseconds'],
 ])('refuses %j and names the cause', (text, cause) => {
   expect(() => readDriveLog(text)).toThrow(cause);
+});
+
+it.each([
+  [
+    'a line of nested lists',
+    `{"type":"fix","x":${'['.repeat(6000)}${']'.repeat(6000)}}`,
+    'Line 1 is over 10000 characters',
+  ],
+  ['tags nested over 100 deep', `<gpx>${'<a>'.repeat(100_000)}`, 'Maximum nested tags'],
+  ['an endless time', gpx(point(`<time>${'1:11'.repeat(100_000)}</time>`)), 'Track point 1 has the time'],
+])('refuses %s in few words', (_, text, cause) => {
+  expect(() => readDriveLog(text)).toThrow(cause);
+  expect(() => readDriveLog(text)).toThrow(/^.{1,200}$/);
 });
 
 it('refuses more than 50 MB', () => {

@@ -3,6 +3,8 @@ import { readGpx } from './gpx';
 import { DriveLogError, type LogEvent } from './types';
 
 const MAX_LOG_MB = 50;
+/** An event takes about 120. The limit also bounds how deep a line can nest. */
+const MAX_LINE_LENGTH = 10_000;
 const NOT_A_LOG = 'This is not a drive log. Expected GPX, or one JSON event on each line.';
 
 /** Call it with a file's size before reading the file. */
@@ -23,9 +25,16 @@ function readEventLines(text: string): LogEvent[] {
   for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
     if (line.trim() === '') continue;
     const where = `Line ${index + 1}`;
+    if (line.length > MAX_LINE_LENGTH) {
+      throw new DriveLogError(
+        `${where} is over ${MAX_LINE_LENGTH} characters long. Expected one JSON event on each line.`,
+      );
+    }
     const value = parseLine(line.trim());
     if (typeof value !== 'object' || value === null || !('type' in value)) {
-      throw new DriveLogError(events.length === 0 ? NOT_A_LOG : `${where} is not a JSON event.`);
+      throw new DriveLogError(
+        events.length === 0 ? NOT_A_LOG : `${where} is not a JSON event. Expected valid JSON with a "type".`,
+      );
     }
     if (!('t' in value)) throw new DriveLogError(`${where} has no time. Each event needs "t", in epoch milliseconds.`);
     events.push(toLogEvent(value, where));

@@ -4,7 +4,7 @@ import type { Replay } from './replay';
 const HEADINGS = ['Started (UTC)', 'Minutes', 'km', 'Estimated km', 'Score', 'Brakes', 'Launches', 'Speeding s', ''];
 
 const REASONS: Record<string, string> = {
-  tooShort: 'under 500 m or 2 minutes',
+  tooShort: 'under 500 m or 2 minutes of driving',
   poorSignal: 'too few accurate fixes',
   approximateLocation: 'only approximate locations',
   notConfirmed: 'under 60 s of automotive readings',
