@@ -174,6 +174,8 @@ export async function tourApp({ page, language, skipDays, inspect }: Plan) {
   await seeBoards();
   await skipDays(DAYS_TO_NEXT_WEEK);
   await openApp(page);
+  // The panel is ready before the app is, and a drive played then would go unheard.
+  await see('home', home.standingBy.auto);
   await playDrive(page);
   await expect(shown(page, 'drive-distance')).toBeVisible();
   await back();
