@@ -24,8 +24,19 @@ export const utcOffsetSchema = z
   .min(-12 * 60)
   .max(14 * 60);
 
+/** Nearly every call asks about the same few days, and the calendar has few enough to keep them all. */
+function remembering<Key>(compute: (key: Key) => string) {
+  const known = new Map<Key, string>();
+  return (key: Key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as string;
+  };
+}
+
+const dateOfDay = remembering((day: number) => new Date(day * DAY_MS).toISOString().slice(0, DATE_PATTERN.length));
+
 export function localDateAt(epochMs: number, utcOffsetMin: number): LocalDate {
-  return new Date(epochMs + utcOffsetMin * MINUTE_MS).toISOString().slice(0, DATE_PATTERN.length);
+  return dateOfDay(Math.floor((epochMs + utcOffsetMin * MINUTE_MS) / DAY_MS));
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
@@ -34,16 +45,6 @@ export function shiftDate(date: LocalDate, days: number): LocalDate {
 
 /** date-fns reads a `Date` in the machine's own zone. Noon there is on the same date in any zone and season. */
 const atNoon = (date: LocalDate) => new Date(`${date}T12:00:00`);
-
-/** Nearly every call asks about the same few days, and the calendar has few enough to keep them all. */
-function remembering(compute: (key: string) => string) {
-  const known = new Map<string, string>();
-  return (key: string) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
-    return value;
-  };
-}
 
 export const weekOfDate = remembering((date: LocalDate): WeekId => {
   const noon = atNoon(date);

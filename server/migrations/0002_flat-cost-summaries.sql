@@ -9,3 +9,6 @@ CREATE INDEX users_suspended_ids ON users (id) WHERE suspended_reason IS NOT NUL
 
 DROP INDEX trip_summaries_week;
 CREATE INDEX trip_summaries_dates ON trip_summaries (user_id, end_date);
+
+-- A board looks up 30 drivers by id, which a hash does in one page each and the primary key in three.
+CREATE INDEX users_by_id ON users USING hash (id);

@@ -147,6 +147,11 @@ it('logs the route of a refusal, and no token, code or address', async () => {
   expect(lines).not.toMatch(new RegExp(`${token}|ABCD2345|127\\.0\\.0\\.1`));
 });
 
+it("lets no browser keep a driver's data, or take it for a page", async () => {
+  const { headers } = await (await world.signUp()).call('GET', '/me');
+  expect(headers).toMatchObject({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+});
+
 it('serves the preview and console with their own routes and security headers', async () => {
   const site = await mkdtemp(join(tmpdir(), 'site-'));
   onTestFinished(() => rm(site, { recursive: true }));

@@ -13,7 +13,7 @@ import { describeApi } from './http/openApi';
 import { Refusal, sendError } from './http/refusal';
 import { serializeReplies } from './http/replies';
 import { describeRequest, RequestLog } from './http/requestLog';
-import { addSecurityHeaders } from './http/securityHeaders';
+import { addDataHeaders, addPageHeaders } from './http/securityHeaders';
 import { invitePageRoutes, inviteRoutes } from './invites/routes';
 import { leagueRoutes } from './leagues/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -33,21 +33,19 @@ const FOR_DRIVERS = [
   safetyRoutes,
   photoUploadRoutes,
 ];
+const FOR_BROWSERS = [moderationRoutes, invitePageRoutes, photoDownloadRoutes, siteRoutes];
 
 const driverRoutes: Feature = async (app, context) => {
   requireDriver(app, context.db);
   for (const feature of FOR_DRIVERS) await app.register(feature, context);
 };
 
-const FEATURES = [
-  healthRoutes,
-  signUpRoutes,
-  driverRoutes,
-  moderationRoutes,
-  invitePageRoutes,
-  photoDownloadRoutes,
-  siteRoutes,
-];
+const browserRoutes: Feature = async (app, context) => {
+  app.addHook('onRequest', addPageHeaders);
+  for (const feature of FOR_BROWSERS) await app.register(feature, context);
+};
+
+const FEATURES = [healthRoutes, signUpRoutes, driverRoutes, browserRoutes];
 
 /** Many clients label every request as JSON, also one that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -73,7 +71,7 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'No such route')));
   app.decorateRequest('caller').decorateRequest('driver');
-  app.addHook('onRequest', addSecurityHeaders);
+  app.addHook('onRequest', addDataHeaders);
   acceptEmptyJson(app);
 
   if (corsOrigins.length > 0) {

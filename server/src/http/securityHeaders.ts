@@ -25,8 +25,12 @@ const setHeaders = helmet({
   },
 });
 
+export const addDataHeaders: onRequestHookHandler = (_request, reply, done) => {
+  reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+  done();
+};
+
 /** Helmet is used directly, because its Fastify plugin builds the policy again for every request. */
-export const addSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
-  reply.header('cache-control', 'no-store');
+export const addPageHeaders: onRequestHookHandler = (request, reply, done) => {
   setHeaders(request.raw, reply.raw, () => done());
 };
