@@ -63,8 +63,11 @@ export function settleTrip(
     estimatedM,
     isPassenger: (distanceM / durationS) * 3.6 > PASSENGER_KMH,
     points: path.map((fix, i) => ({
-      ...fix,
       t: fix.t + clockShiftMs,
+      lat: fix.lat,
+      lon: fix.lon,
+      speedMps: fix.speedMps,
+      accuracyM: fix.accuracyM,
       isEstimated: (i > 0 && i <= leadIn.length) || isGap(path[i - 1], fix),
     })),
   };

@@ -7,7 +7,6 @@ type HarshKind = 'harshBrake' | 'harshAccel';
 
 /** A step as one kind of event sees it: `gain` and `rate` are positive in that kind's direction. */
 interface Push extends Step {
-  index: number;
   gain: number;
   rate: number;
 }
@@ -22,17 +21,17 @@ interface Manoeuvre {
 const { calmSteps, calmMps2, catchUpM, manoeuvreMps2, positionToleranceMps } = NOISE_RULES;
 
 function manoeuvresIn(stretch: Step[], kind: HarshKind): Manoeuvre[] {
-  const direction = kind === 'harshBrake' ? -1 : 1;
-  const all = stretch.map((step, index) => {
-    const gain = step.changeMps * direction;
-    // A step stamped as under a second is more often a late timestamp than a short step.
-    return { ...step, index, gain, rate: gain / Math.max(1, step.seconds) };
-  });
-  const steep = all.filter(({ rate }) => rate > manoeuvreMps2);
-  return runsOf(steep, (a, b) => a.index + 1 === b.index).map((pushes) => {
-    const [start, end] = [pushes[0].index, lastOf(pushes).index + 1];
-    const before = all.slice(Math.max(0, start - calmSteps), start).reverse();
-    return { pushes, before, after: all.slice(end, end + calmSteps) };
+  const gainOf = ({ changeMps }: Step) => (kind === 'harshBrake' ? -changeMps : changeMps);
+  // A step stamped as under a second is more often an uneven timestamp than a short step.
+  const rateOf = (step: Step) => gainOf(step) / Math.max(1, step.seconds);
+  const pushesIn = (start: number, end: number) =>
+    stretch.slice(Math.max(0, start), end).map((step) => ({ ...step, gain: gainOf(step), rate: rateOf(step) }));
+
+  const steep = stretch.map((step, index) => (rateOf(step) > manoeuvreMps2 ? index : -1)).filter((index) => index >= 0);
+  return runsOf(steep, (a, b) => a + 1 === b).map((run) => {
+    const [start, end] = [run[0], lastOf(run) + 1];
+    const before = pushesIn(start - calmSteps, start).reverse();
+    return { pushes: pushesIn(start, end), before, after: pushesIn(end, end + calmSteps) };
   });
 }
 

@@ -13,6 +13,11 @@ export interface Step {
   meanMps: number;
 }
 
+function stepBetween(from: Reading, to: Reading): Step {
+  const seconds = secondsBetween(from, to);
+  return { from, to, seconds, changeMps: to.speedMps - from.speedMps, meanMps: (from.speedMps + to.speedMps) / 2 };
+}
+
 const hasSpeed = (point: TrackPoint): point is Reading => point.speedMps !== null && point.speedMps >= 0;
 
 /** A fast receiver is read about once a second, and one with uneven timestamps keeps what it can. */
@@ -63,17 +68,16 @@ function withoutStaleSpeeds(readings: Reading[]): Reading[] {
 
 /** No step crosses an estimated leg or a long silence, so nothing can be charged there. */
 export function measuredSteps(points: readonly TrackPoint[]): Step[] {
-  return measuredParts(points).flatMap((part) => {
-    const spoken = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
-    const readings = withoutStaleSpeeds(spoken);
-    return readings.flatMap((to, i) => {
+  const steps: Step[] = [];
+  for (const part of measuredParts(points)) {
+    const reported = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
+    const readings = withoutStaleSpeeds(reported);
+    readings.forEach((to, i) => {
       const from = readings[i - 1];
-      if (!from) return [];
-      const seconds = secondsBetween(from, to);
-      if (seconds > NOISE_RULES.maxSpeedingStepS) return [];
-      return { from, to, seconds, changeMps: to.speedMps - from.speedMps, meanMps: (from.speedMps + to.speedMps) / 2 };
+      if (from && secondsBetween(from, to) <= NOISE_RULES.maxSpeedingStepS) steps.push(stepBetween(from, to));
     });
-  });
+  }
+  return steps;
 }
 
 /** Splits a list wherever two neighbours do not belong together. */
