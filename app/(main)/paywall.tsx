@@ -4,7 +4,7 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useGoBack } from '@/hooks/useGoBack';
 
-const FEATURES = [
+const PERKS = [
   ['history', 'time-outline'],
   ['stats', 'bar-chart-outline'],
   ['themes', 'color-palette-outline'],
@@ -27,7 +27,7 @@ export default function PaywallScreen() {
       </Txt>
       {isPremium && <Chip icon="checkmark-circle" tone="good" label={premium.active} />}
       <RowGroup>
-        {FEATURES.map(([feature, icon]) => (
+        {PERKS.map(([feature, icon]) => (
           <Row key={feature} icon={icon} {...premium.features[feature]} />
         ))}
       </RowGroup>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { DriveList } from '@/components/history/DriveList';
-import { IconButton, Screen } from '@/components/ui';
+import { IconTap, Screen } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useDriveList } from '@/hooks/history/useDriveList';
 
@@ -9,7 +9,7 @@ export default function DrivesScreen() {
   const [isEditing, setIsEditing] = useState(false);
   const hasDrives = Boolean(useDriveList().drives?.length);
   const edit = hasDrives && (
-    <IconButton
+    <IconTap
       icon={isEditing ? 'checkmark' : 'create-outline'}
       label={isEditing ? common.done : history.edit}
       onPress={() => setIsEditing(!isEditing)}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScoreRing } from '@/components/drive/ScoreRing';
 import { TripActionSheet } from '@/components/drive/TripActionSheet';
-import { Chip, Icon, IconButton, Tap, Txt, Wrap } from '@/components/ui';
+import { Chip, Icon, IconTap, Tap, Txt, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTripActions } from '@/hooks/drive/useTripActions';
 import { space } from '@/theme';
@@ -57,7 +57,7 @@ export function DriveRow({ trip, today, isEditing }: Props) {
             </View>
           </Tap>
           {isEditing ? (
-            <IconButton icon="trash-outline" label={history.deleteDrive(when)} onPress={askToDelete} />
+            <IconTap icon="trash-outline" label={history.deleteDrive(when)} onPress={askToDelete} />
           ) : (
             <Tap
               role="switch"

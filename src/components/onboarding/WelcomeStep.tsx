@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { Button, Chip, IconButton, Screen, Txt, Wrap } from '@/components/ui';
+import { Button, Chip, IconTap, Screen, Txt, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { SignUpForm } from '@/hooks/onboarding/useSignUp';
 import { HandleField } from './HandleField';
@@ -16,11 +16,7 @@ export function WelcomeStep({ form, onNext }: { form: SignUpForm; onNext: () => 
       title={common.appName}
       onBack={null}
       headerAction={
-        <IconButton
-          icon="shield-checkmark-outline"
-          label={onboarding.privacy}
-          onPress={() => router.push('/privacy')}
-        />
+        <IconTap icon="shield-checkmark-outline" label={onboarding.privacy} onPress={() => router.push('/privacy')} />
       }
       isFooterTall
       footer={

@@ -61,7 +61,7 @@ export function Button({ label, onPress, look = 'filled', size = 'medium', icon,
   );
 }
 
-export function IconButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+export function IconTap({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   const { palette } = useAppearance();
   return (
     <Tap aria-label={label} onPress={() => onPress()} style={styles.iconButton}>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { CONTENT_WIDTH, space, TITLE_MAX_SCALE, TOUCH_TARGET } from '@/theme';
-import { IconButton } from './Button';
+import { IconTap } from './Button';
 import { Txt } from './Txt';
 
 interface Props {
@@ -38,7 +38,7 @@ export function Screen({ title, isTab, onBack, headerAction, footer, isFooterTal
       <View style={[styles.header, bar, { paddingTop: insets.top + space.xs }]}>
         <View style={styles.headerSide}>
           {!isTab && onBack !== null && (
-            <IconButton icon="chevron-back" label={words.common.back} onPress={onBack ?? goBack} />
+            <IconTap icon="chevron-back" label={words.common.back} onPress={onBack ?? goBack} />
           )}
         </View>
         <Txt role="heading" size="subheading" centred maxScale={TITLE_MAX_SCALE} style={styles.fill}>

@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { CONTENT_WIDTH, corner, space, TITLE_MAX_SCALE } from '@/theme';
-import { Button, IconButton, type ButtonProps } from './Button';
+import { Button, IconTap, type ButtonProps } from './Button';
 import { Txt } from './Txt';
 
 interface SheetProps {
@@ -35,7 +35,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           <Txt role="heading" size="subheading" maxScale={TITLE_MAX_SCALE} style={styles.title}>
             {title}
           </Txt>
-          <IconButton icon="close" label={words.common.close} onPress={onClose} />
+          <IconTap icon="close" label={words.common.close} onPress={onClose} />
         </View>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}

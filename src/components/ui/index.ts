@@ -1,5 +1,5 @@
 export { Banner, type BannerProps } from './Banner';
-export { Button, IconButton, type ButtonProps } from './Button';
+export { Button, IconTap, type ButtonProps } from './Button';
 export { Card, RowGroup } from './Card';
 export { Chip } from './Chip';
 export { FailureNote } from './FailureNote';
