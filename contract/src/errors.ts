@@ -19,4 +19,3 @@ export const errorCodeSchema = z.enum([
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 export const errorBodySchema = z.object({ code: errorCodeSchema, message: z.string() });
-export type ErrorBody = z.infer<typeof errorBodySchema>;

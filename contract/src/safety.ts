@@ -11,7 +11,6 @@ export const blockListSchema = z.object({
 export type BlockList = z.infer<typeof blockListSchema>;
 
 export const reportReasonSchema = z.enum(['handle', 'photo', 'cheating', 'other']);
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 /** Free text. PostgreSQL cannot store a NUL. */
 export const noteSchema = z

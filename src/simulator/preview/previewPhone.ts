@@ -43,7 +43,7 @@ function createPreview() {
   return { phone, player: createPlayer(phone) };
 }
 
-export type Preview = ReturnType<typeof createPreview>;
+type Preview = ReturnType<typeof createPreview>;
 
 let preview: Preview | undefined;
 

@@ -1,7 +1,7 @@
 import { obscure } from '../obscure';
 import type { PlateBlur } from '../types';
 
-export const USUAL_PLATE = { left: 0.35, top: 0.7, right: 0.65, bottom: 0.85 };
+const USUAL_PLATE = { left: 0.35, top: 0.7, right: 0.65, bottom: 0.85 };
 
 export const fixedPlateBlur: PlateBlur = {
   async hidePlates(pixels) {
