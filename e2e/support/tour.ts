@@ -80,7 +80,7 @@ export async function tourApp({ page, language, skipDays, inspect }: Plan) {
 
   async function seeDrive() {
     await playDrive(page, 'eventful');
-    await see('recap', league.rank(1));
+    await see('recap', league.change.joined);
     await press(drive.seeDetail);
     await press(new RegExp(`^${drive.events.harshBrake}`));
     await see('detail', drive.map.wholeRoute);
