@@ -109,17 +109,13 @@ test('another handle after a lost sign-up reply leaves no second account', async
   expect(await isFree(first)).toBe(true);
 });
 
-test('after a reinstall the same handle keeps the account, and another deletes it', async ({ install, isFree }) => {
+test('after a reinstall the driver has their account again', async ({ install }) => {
   const handle = uniqueHandle();
   const app = await signUp(await install(), handle);
   const identity = app.services.account.identity.get();
   await app.restart(() => uninstall(app));
   await signUp(app, handle.toUpperCase());
   expect(app.services.account.identity.get()).toEqual(identity);
-
-  await app.restart(() => uninstall(app));
-  await signUp(app);
-  await expect.poll(() => isFree(handle)).toBe(true);
 });
 
 test('an invite and a block whose replies were lost can be repeated', async ({ install }) => {

@@ -7,12 +7,12 @@ export function HandleField({ form, onSubmit }: { form: SignUpForm; onSubmit: ()
   return (
     <Field
       label={handle.label}
-      help={form.handleHelp}
+      help={form.isHandleFixed ? handle.known : handle.help}
       error={form.handleError}
       value={form.handle}
       onChangeText={form.changeHandle}
       onSubmitEditing={onSubmit}
-      readOnly={form.isCreating}
+      readOnly={form.isCreating || form.isHandleFixed}
       keyboardType="ascii-capable"
       autoCapitalize="none"
       autoComplete="off"

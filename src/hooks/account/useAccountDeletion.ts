@@ -1,7 +1,10 @@
+import { handleSchema } from '@driving-tracker/contract';
 import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { isSameHandle } from '@/services/account/openAccount';
 import { useServerAction } from './useServerAction';
+
+const isSameHandle = (typed: string, handle: string) =>
+  handleSchema.safeParse(typed).data?.toLowerCase() === handle.toLowerCase();
 
 /** Erasing the phone resets its settings, and that alone returns the app to onboarding. */
 export function useAccountDeletion() {

@@ -10,14 +10,19 @@ import { findHandleFault } from './findHandleFault';
 export function useSignUp() {
   const { account, settings } = useServices();
   const { words } = useAppearance();
-  const knownHandle = useQuery({ queryKey: ['knownHandle'], queryFn: account.knownHandle, gcTime: 0 }).data;
-  const [edited, setEdited] = useState<string | null>(null);
-  const handle = edited ?? knownHandle ?? '';
+  const known = useQuery({ queryKey: ['knownHandle'], queryFn: account.knownHandle, gcTime: 0 });
+  const [edited, setEdited] = useState('');
+  const handle = known.data ?? edited;
   const [wasChecked, setWasChecked] = useState(false);
   const creation = useMutation({
     async mutationFn() {
       await account.signUp(handleSchema.parse(handle));
       await settings.change({ isOnboarded: true });
+    },
+    // The known account may have turned out to be gone, which frees the field.
+    onError() {
+      setEdited(handle);
+      void known.refetch();
     },
   });
 
@@ -33,7 +38,7 @@ export function useSignUp() {
 
   return {
     handle,
-    handleHelp: knownHandle ? words.onboarding.handle.known(knownHandle) : words.onboarding.handle.help,
+    isHandleFixed: Boolean(known.data),
     handleError: shownFault && words.onboarding.handle[shownFault],
     changeHandle: (typed: string) => {
       setEdited(typed);

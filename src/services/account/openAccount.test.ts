@@ -42,16 +42,19 @@ test.each(['in good standing', 'suspended'])('after a reinstall, an account %s i
   expect(services.account.identity.get()).toEqual({ userId: STAND_IN_CREDENTIALS.userId, handle: 'Mika' });
 });
 
-test('after a reinstall, the old account is deleted only once a new handle has been granted', async () => {
+test('after a reinstall, no handle costs the driver their account', async () => {
   const { server, services } = await openReinstalledApp();
   const deleteAccount = vi.spyOn(server, 'deleteAccount');
-  await expect(services.account.signUp('taken')).rejects.toThrow();
-  vi.spyOn(server, 'signUp').mockImplementationOnce(async () => {
-    expect(deleteAccount).not.toHaveBeenCalled();
-    return { ...STAND_IN_CREDENTIALS, token: 'another-token' };
-  });
   await services.account.signUp('Other');
-  await vi.waitFor(() => expect(deleteAccount).toHaveBeenCalledOnce());
+  expect(services.account.identity.get()?.handle).toBe('Mika');
+  expect(deleteAccount).not.toHaveBeenCalled();
+});
+
+test('after a reinstall, an account that the server has lost holds no handle', async () => {
+  const { server, services } = await openReinstalledApp();
+  vi.spyOn(server, 'profile').mockRejectedValue(new ApiError('unauthorized'));
+  await expect(services.account.signUp('taken')).rejects.toMatchObject({ code: 'handle_taken' });
+  expect(await services.account.knownHandle()).toBeNull();
 });
 
 test('a 401 leads to onboarding, keeps the trips and never uploads them to the next account', async () => {
@@ -62,8 +65,10 @@ test('a 401 leads to onboarding, keeps the trips and never uploads them to the n
   await services.sync.flush();
   expect(services.settings.get().isOnboarded).toBe(false);
   expect(services.boards.league.saved.get()).toBeNull();
+  vi.spyOn(server, 'profile').mockRejectedValueOnce(new ApiError('unauthorized'));
   await services.account.signUp('Again');
   await services.sync.flush();
+  expect(services.account.identity.get()?.handle).toBe('Again');
   expect(await services.trips.get(trip.id)).not.toBeNull();
   expect(server.memory.summaries.size).toBe(0);
 });

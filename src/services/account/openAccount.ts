@@ -12,9 +12,6 @@ import { createKeychain, type Identity } from './keychain';
 
 const identitySchema = z.object({ userId: z.string(), handle: z.string() });
 
-export const isSameHandle = (typed: string, handle: string) =>
-  handleSchema.safeParse(typed).data?.toLowerCase() === handle.toLowerCase();
-
 interface Parts {
   device: Device;
   connect: (readToken: () => Promise<string>) => Api;
@@ -44,9 +41,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     if (rejected === null || identity.get() !== rejected) return;
     signOuts.emit();
     await returnToOnboarding();
-    await identity.reset();
-    await detachPhone();
-    await keychain.owner.clear();
+    await forgetAccount();
   }
 
   const api = interceptApi(connect(readToken), async (call) => {
@@ -59,8 +54,8 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     }
   });
 
-  /** iOS keeps the keychain when an app is removed, so the same handle can take up its account again. */
-  async function reclaim(handle: string, token: string): Promise<(Identity & Credentials) | null> {
+  /** iOS keeps the keychain when an app is removed, so its account can be taken up again. */
+  async function reclaim(token: string): Promise<(Identity & Credentials) | null> {
     const owner = await apiFor(token)
       .profile()
       .catch((error: unknown) => {
@@ -69,7 +64,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
         if (failedWith(error, 'suspended')) return keychain.owner.read();
         throw error;
       });
-    return owner && isSameHandle(handle, owner.handle) ? { userId: owner.userId, handle: owner.handle, token } : null;
+    return owner && { userId: owner.userId, handle: owner.handle, token };
   }
 
   /** After a lost reply the saved key gets the same account, under whichever handle is typed now. */
@@ -79,26 +74,22 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
     return { ...(await connect(readToken).signUp({ handle, signUpKey })), handle };
   }
 
-  /** Without its token the old account could never be reached or deleted, so it goes now. */
-  async function replaceToken(oldToken: string | null, token: string) {
+  async function forgetAccount() {
     await identity.reset();
     await detachPhone();
     await keychain.owner.clear();
-    if (oldToken !== null) await deletions.add(oldToken);
-    await keychain.token.write(token);
-    void deletions.run();
   }
 
   async function signUp(typed: string) {
     const handle = checked(handleSchema, typed);
-    const current = identity.get();
-    if (current && isSameHandle(handle, current.handle)) return;
+    if (identity.get()) return;
     // The handle may still be held by an account that was deleted while offline.
     await deletions.run();
-    const oldToken = await keychain.token.read();
-    const reclaimed = oldToken === null ? null : await reclaim(handle, oldToken);
+    const keptToken = await keychain.token.read();
+    const reclaimed = keptToken === null ? null : await reclaim(keptToken);
+    if (!reclaimed) await forgetAccount();
     const { token, ...owner } = reclaimed ?? (await register(handle));
-    if (token !== oldToken) await replaceToken(oldToken, token);
+    await keychain.token.write(token);
     await keychain.owner.write(owner);
     await identity.update(() => owner);
     await keychain.signUpKey.clear();
@@ -125,7 +116,7 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
 
   const account = {
     identity: identity as Observable<Identity | null>,
-    /** The handle of an account that this phone still has the token for. Signing up with another deletes it. */
+    /** The handle of an account that this phone still has the token for. Signing up takes that account up again. */
     knownHandle: async () => (await keychain.owner.read())?.handle ?? null,
     /** Safe to repeat, also after a lost reply. Rejects with an `ApiError`. */
     signUp: (handle: string) =>

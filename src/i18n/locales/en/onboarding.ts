@@ -7,7 +7,7 @@ export const onboarding = {
   handle: {
     label: 'Handle',
     help: 'Your public name: 3–20 letters, digits or _',
-    known: (handle: string) => `Keep ${handle} to carry on with your account. Another handle deletes it.`,
+    known: 'Welcome back: this phone still has your account. To start afresh, delete it later in Settings.',
     tooShort: 'A handle has at least 3 characters.',
     tooLong: 'A handle has at most 20 characters.',
     badCharacters: 'Use only the letters A to Z, digits and underscores.',

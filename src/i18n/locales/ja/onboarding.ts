@@ -9,8 +9,7 @@ export const onboarding: Dictionary['onboarding'] = {
   handle: {
     label: 'ハンドル名',
     help: 'ほかのドライバーに表示されます。英数字とアンダースコアで3〜20文字。',
-    known: (handle) =>
-      `${handle} のままなら今のアカウントを引き継げます。別の名前にすると今のアカウントは削除されます。`,
+    known: 'この端末に残っているアカウントを引き継ぎます。最初からやり直すには、あとで設定から削除してください。',
     tooShort: '3文字以上で入力してください。',
     tooLong: '20文字以内で入力してください。',
     badCharacters: '使えるのは英数字とアンダースコアだけです。',
