@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildApp } from '../app';
 import { readConfig } from '../config/config';
@@ -82,4 +83,21 @@ test('without a configured credential nobody is a moderator', async () => {
   const app = await buildApp({ db: world.db, config: readConfig({ LOG_LEVEL: 'error' }), now: () => world.now });
   expect((await moderate('GET', '/reports', undefined, 'undefined', app)).statusCode).toBe(401);
   await app.close();
+});
+
+test('no text, in a body or a query, gets a 500', async () => {
+  const { target, report } = await reportedPair();
+  const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(..."\0'%_\\1e-") }));
+  await fc.assert(
+    fc.asyncProperty(texts, fc.jsonValue(), async (text, json) => {
+      const replies = [
+        await moderate('GET', `/drivers?${new URLSearchParams({ handle: text })}`),
+        await moderate('GET', `/reports?${new URLSearchParams({ offset: text })}`),
+        await moderate('POST', `/drivers/${target.userId}/suspension`, { reason: text }),
+        await moderate('POST', `/reports/${report.id}/verdict`, { state: 'actioned', suspension: json }),
+      ];
+      for (const { statusCode } of replies) expect(statusCode).toBeLessThan(500);
+    }),
+    { seed: 3 },
+  );
 });
