@@ -17,6 +17,14 @@ test.each([
   expect(assessTrack(points)).toEqual(UNSCORED);
 });
 
+test.each([
+  [1, 96],
+  [2, 96],
+  [3, null],
+])('with a fix every %i s, a drive with one hard brake scores %s', (everyS, score) => {
+  expect(assessLegs([cruise(70, 200), brake(5, 2), cruise(34, 100)], { everyS }).score).toBe(score);
+});
+
 test('a tunnel leaves a drive its score, unless it is most of the drive', () => {
   expect(assessLegs([cruise(60, 200), tunnel(60, 200), cruise(60, 200)]).score).toBe(100);
   expect(assessLegs(SAMPLE_LEGS.poorSignal)).toEqual(UNSCORED);

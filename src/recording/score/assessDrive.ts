@@ -12,7 +12,7 @@ export interface Assessment extends Pick<FinishedTrip, 'score' | 'harshBrakes' |
 
 /** Counts only the steps in which a harsh event could have been seen. */
 function hasEnoughSignal(steps: readonly Step[], distanceM: number): boolean {
-  const measuredM = sumOf(steps, ({ seconds, meanMps }) => (seconds <= NOISE_RULES.maxStepS ? seconds * meanMps : 0));
+  const measuredM = sumOf(steps, ({ seconds, meanMps }) => (seconds <= NOISE_RULES.closeStepS ? seconds * meanMps : 0));
   return measuredM > distanceM * SCORE_RULES.minMeasuredShare;
 }
 

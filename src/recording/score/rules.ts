@@ -10,7 +10,7 @@ export const SCORE_RULES = {
   /** Deductions on a longer drive are scaled down to this distance. */
   baseDistanceM: 10_000,
   worstAccuracyM: 50,
-  /** The share of a drive's distance that must have been measured for it to be scored. */
+  /** The share of a drive's distance that must have been measured closely for it to be scored. */
   minMeasuredShare: 1 / 3,
 } as const;
 
@@ -20,6 +20,8 @@ export const NOISE_RULES = {
   stepS: { least: 0.75, wanted: 0.95, most: 1.35 },
   /** Readings this close in speed are a steady pace, in which one exact repeat may be chance. */
   steadyMps: 1,
+  /** Over a longer step, a hard brake of two seconds averages out to less than the threshold. */
+  closeStepS: 2.5,
   /** A longer step is a gap: nothing is known of what the car did in it. */
   maxStepS: 3.5,
   /** Steady speed can be trusted across a longer silence than a manoeuvre can. */
