@@ -6,7 +6,8 @@ type Command = EventOf<'command' | 'press'>;
 function takeStart(turn: Turn, { t, source }: Command) {
   if (turn.state.trip) return;
   if (!turn.state.canRecord) return noteMiss(turn, source, 'notPermitted');
-  openTrip(turn, source, t, t);
+  // A drive that was being confirmed has already begun.
+  openTrip(turn, source, Math.min(t, turn.state.drivingSince ?? t), t);
 }
 
 function takeStop(turn: Turn, { type, t }: Command) {

@@ -2,6 +2,8 @@ import { CONFIRM_MS, STALL_MS, STOP_WINDOW_MS, type OpenTrip, type RecorderState
 import { closeTrip, forgetPlace, openTrip, wasLastSeenAtSpeed } from './trip';
 
 const WALKED_AWAY_MS = 30_000;
+/** No drive goes on for this long without a single reading, so the one that ended it was lost. */
+const SENSOR_SILENT_MS = 3 * 3_600_000;
 
 function parkedDeadline({ motion, stillSince }: RecorderState, trip: OpenTrip): number {
   if (!motion || motion.activity === 'automotive' || stillSince === null) return Infinity;
@@ -9,6 +11,15 @@ function parkedDeadline({ motion, stillSince }: RecorderState, trip: OpenTrip): 
   // A smooth tunnel reads as stationary and gives no fix to say otherwise.
   if (motion.activity === 'stationary' && motion.since === stillSince && wasLastSeenAtSpeed(trip)) return Infinity;
   return Math.max(stillSince, trip.overruledAt) + STOP_WINDOW_MS;
+}
+
+/** Slow progress that may be a walk holds the trip open only while it lasts. */
+function stalledDeadline({ progress, slowProgress, openedAt }: OpenTrip): number {
+  return Math.max((progress?.t ?? openedAt) + STALL_MS, (slowProgress?.t ?? 0) + STOP_WINDOW_MS);
+}
+
+function hasLongBeenSilent({ lastActivityAt, lastFixAt }: RecorderState, t: number): boolean {
+  return t - Math.max(lastActivityAt ?? t, lastFixAt ?? 0) >= SENSOR_SILENT_MS;
 }
 
 function hasReallyStopped({ motion, stillSince, lastCommand }: RecorderState, t: number): boolean {
@@ -27,11 +38,11 @@ export function passTime(turn: Turn, t: number) {
   const { trip } = state;
   if (trip) {
     const parkedAt = parkedDeadline(state, trip);
-    const stalledAt = (trip.progress?.t ?? trip.openedAt) + STALL_MS;
-    const due = Math.min(parkedAt, stalledAt);
+    const due = Math.min(parkedAt, stalledDeadline(trip));
     if (t >= due) closeTrip(turn, trip, due === parkedAt ? 'parked' : 'stalled', due);
   }
-  if (state.awaits === 'realStop' && hasReallyStopped(state, t)) {
+  if (state.awaits === 'freshEvidence' && hasLongBeenSilent(state, t)) state.awaits = null;
+  if (state.awaits === 'realStop' && (hasReallyStopped(state, t) || hasLongBeenSilent(state, t))) {
     state.awaits = null;
     // Places passed since the stop by hand belong to no trip.
     if (state.trail.length !== 1 || (state.trail[0]?.t ?? 0) > (state.lastCommand?.t ?? 0)) forgetPlace(turn);

@@ -1,5 +1,5 @@
 import type { Fix } from '@/types/sensing';
-import { metresBetween, placeOf } from '../geo';
+import { metresBetween, placeOf, type Place } from '../geo';
 import { joinLeadIn, leadInDistanceM } from '../track/leadIn';
 import { isUsable } from '../track/screening';
 import { extendTrack, STANDING_MPS } from '../track/track';
@@ -9,7 +9,8 @@ import { ONLY_A_VEHICLE_MPS, type OpenTrip, type RecorderState, type Turn } from
 const APPROXIMATE_M = 500;
 /** Movement with no longer pause than this is one run. */
 const SAME_RUN_MS = 25_000;
-const CRAWL_M = 150;
+/** Progress with no motion readings holds a trip open for less long, so it is looked for in shorter steps. */
+const CRAWL_M = { automotive: 150, unsensed: 75 };
 
 const isSameRun = ({ movedAt }: OpenTrip, { t }: Fix) => movedAt !== null && t - movedAt <= SAME_RUN_MS;
 
@@ -30,10 +31,11 @@ function setOffByHand(state: RecorderState, trip: OpenTrip) {
 /** False when the movement is put down to the walk or the bike ride that the sensor reports. */
 function takeMovement(state: RecorderState, trip: OpenTrip, fix: Fix, paceMps: number): boolean {
   if (trip.source !== 'auto' && trip.movedAt === null) setOffByHand(state, trip);
-  const overrules = !isOutOfCar(state) || Math.min(paceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
-  if (overrules) trip.overruledAt = fix.t;
+  const isFast = Math.min(paceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
+  trip.isCarsRun = isFast || state.motion?.activity === 'automotive' || (trip.isCarsRun && isSameRun(trip, fix));
+  if (isFast || !isOutOfCar(state)) trip.overruledAt = fix.t;
   // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
-  else if (!isSameRun(trip, fix)) return false;
+  else if (!trip.isCarsRun) return false;
   trip.movedAt = fix.t;
   trip.arrival = trip.progress = placeOf(fix);
   return true;
@@ -43,13 +45,21 @@ function takeMovement(state: RecorderState, trip: OpenTrip, fix: Fix, paceMps: n
 function takeSlowFix(state: RecorderState, trip: OpenTrip, fix: Fix, previous: Fix | null) {
   const wasRolling = previous?.t === trip.arrival?.t && (previous?.speedMps ?? 0) >= STANDING_MPS;
   if (wasRolling && isSameRun(trip, fix) && !isOutOfCar(state)) trip.arrival = placeOf(fix);
-  const isCrawling = state.motion?.activity === 'automotive' && (fix.speedMps ?? 0) >= STANDING_MPS;
-  if (isCrawling && trip.progress && metresBetween(trip.progress, fix) > CRAWL_M) trip.progress = placeOf(fix);
+  const awaitsCar = trip.startedAt === trip.openedAt && trip.movedAt === null;
+  if (awaitsCar && isOutOfCar(state)) trip.boardedAt = fix.t;
+
+  const hasCrawledFrom = (place: Place | null, metres: number) =>
+    place !== null && (fix.speedMps ?? 0) >= STANDING_MPS && metresBetween(place, fix) > metres;
+  const isInCar = state.motion?.activity === 'automotive';
+  if (isInCar && hasCrawledFrom(trip.progress, CRAWL_M.automotive)) trip.progress = placeOf(fix);
+  if (!state.motion && hasCrawledFrom(trip.slowProgress ?? trip.progress, CRAWL_M.unsensed)) {
+    trip.slowProgress = placeOf(fix);
+  }
 }
 
 export function takeFix({ state, effects }: Turn, { t, lat, lon, speedMps, accuracyM }: Fix) {
   const { trip } = state;
-  if (!trip || t < trip.startedAt || (trip.source === 'auto' && t < trip.openedAt)) return;
+  if (!trip || t < trip.openedAt) return;
   const fix = { t, lat, lon, speedMps, accuracyM };
   const kind = isUsable(fix) ? 'usable' : (accuracyM ?? 0) >= APPROXIMATE_M ? 'approximate' : 'poor';
   trip.fixCounts = { ...trip.fixCounts, [kind]: trip.fixCounts[kind] + 1 };
@@ -62,7 +72,7 @@ export function takeFix({ state, effects }: Turn, { t, lat, lon, speedMps, accur
   const { track, believed, carPaceMps } = extendTrack(trip.track, fix);
   trip.track = track;
   if (!believed[0]) return;
-  if (!previous && trip.source === 'auto') recoverStart(state, trip, believed[0]);
+  if (!previous && trip.startedAt < trip.openedAt) recoverStart(state, trip, believed[0]);
   const hasMoved = carPaceMps !== null && takeMovement(state, trip, fix, carPaceMps);
   if (!hasMoved) takeSlowFix(state, trip, fix, previous);
 }

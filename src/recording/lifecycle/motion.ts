@@ -1,3 +1,4 @@
+import type { Activity } from '@/types/sensing';
 import { metresBetween } from '../geo';
 import { addToTrail } from '../track/leadIn';
 import { CONFIRM_MS, type EventOf, type RecorderState, type Turn } from './state';
@@ -5,8 +6,10 @@ import { noteMiss, wasLastSeenAtSpeed } from './trip';
 
 const LEFT_THE_PLACE_M = 500;
 
+const isOwnPower = (activity?: Activity) => activity === 'walking' || activity === 'running' || activity === 'cycling';
+
 export function isOutOfCar({ motion, trip }: RecorderState): boolean {
-  return motion !== null && !trip?.doubtsMotion && motion.activity !== 'automotive' && motion.activity !== 'stationary';
+  return isOwnPower(motion?.activity) && !trip?.doubtsMotion;
 }
 
 function mayStart({ isArmed, trip, awaits }: RecorderState): boolean {
@@ -16,6 +19,8 @@ function mayStart({ isArmed, trip, awaits }: RecorderState): boolean {
 /** Phones say "automotive" for a few seconds on the walk from the car. With no movement, that resets nothing. */
 function resumesStillness({ motion, stillSince, trip }: RecorderState, t: number): boolean {
   if (!trip || !motion || stillSince === null || stillSince < trip.openedAt) return false;
+  // With no sign of a walk, it is a car creeping in a jam.
+  if ((trip.outOfCarAt ?? 0) < stillSince) return false;
   // In a tunnel there is no fix to show the movement.
   if (wasLastSeenAtSpeed(trip)) return false;
   return t - motion.since < CONFIRM_MS && (trip.movedAt ?? 0) < motion.since;
@@ -29,6 +34,7 @@ export function takeReading(turn: Turn, { t, activity, confidence }: EventOf<'ac
   // Of two readings at one instant, automotive wins.
   if (motion && (t < motion.t || (t === motion.t && motion.activity === 'automotive'))) return;
 
+  if (state.trip && isOwnPower(activity)) state.trip.outOfCarAt = t;
   if (activity === 'automotive') {
     if (mayStart(state)) state.drivingSince ??= t;
     if (state.trip) state.trip.doubtsMotion = false;

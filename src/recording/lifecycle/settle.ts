@@ -40,11 +40,11 @@ function isGap(from: Fix | undefined, to: Fix): boolean {
 
 /** Measures a closed trip from its fixes in time order, up to its arrival. Null when it is too short to keep. */
 export function settleTrip(
-  { startedAt, arrivedAt, clockShiftMs, ...ending }: Ending,
+  { startedAt, arrivedAt, boardedAt, clockShiftMs, ...ending }: Ending,
   fixes: Fix[],
 ): SettledTrip | null {
   if (arrivedAt === null) return null;
-  const { believed, strides, measuredM } = measure(fixes.filter(({ t }) => t <= arrivedAt));
+  const { believed, strides, measuredM } = measure(fixes.filter(({ t }) => t >= (boardedAt ?? t) && t <= arrivedAt));
   const [firstFix] = believed;
   if (!firstFix) return null;
 

@@ -42,6 +42,14 @@ export interface OpenTrip {
   arrival: Place | null;
   /** The last place that shows the trip is going anywhere, a crawl in a jam included. */
   progress: Place | null;
+  /** The last place reached slowly with no motion readings to tell a crawl from a walk. */
+  slowProgress: Place | null;
+  /** The sensor said automotive during the latest run of movement, or its pace did. */
+  isCarsRun: boolean;
+  /** The last reading on foot or bicycle. */
+  outOfCarAt: number | null;
+  /** The last fix of the walk to the car, after a start by command. */
+  boardedAt: number | null;
   /** The last movement that overrules the motion sensor. */
   overruledAt: number;
   /** The car set off with the sensor saying otherwise, and it has not said automotive since. */
@@ -87,6 +95,7 @@ export interface Ending {
   startedAt: number;
   /** Null when the car never moved. */
   arrivedAt: number | null;
+  boardedAt: number | null;
   leadIn: Place[];
   clockShiftMs: number;
   stoppedByUser: boolean;

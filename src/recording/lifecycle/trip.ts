@@ -14,7 +14,7 @@ type EndCause = 'user' | 'parked' | 'stalled' | 'interrupted';
 export function openTrip({ state, effects, newId }: Turn, source: TripSource, startedAt: number, openedAt: number) {
   state.drivingSince = null;
   state.awaits = null;
-  state.trail = source === 'auto' ? recentPart(state.trail, openedAt) : [];
+  state.trail = startedAt < openedAt ? recentPart(state.trail, openedAt) : [];
   state.trip = {
     id: newId(),
     source,
@@ -26,6 +26,10 @@ export function openTrip({ state, effects, newId }: Turn, source: TripSource, st
     movedAt: null,
     arrival: null,
     progress: null,
+    slowProgress: null,
+    isCarsRun: false,
+    outOfCarAt: null,
+    boardedAt: null,
     overruledAt: openedAt,
     doubtsMotion: false,
     outage: null,
@@ -51,12 +55,13 @@ export function forgetPlace({ state, effects }: Turn) {
 
 export function closeTrip(turn: Turn, trip: OpenTrip, cause: EndCause, at: number) {
   const { state, effects } = turn;
-  const { id, source, startedAt, leadIn, arrival } = trip;
+  const { id, source, startedAt, leadIn, arrival, boardedAt } = trip;
+  const { clockShiftMs } = state;
   const stoppedByUser = cause === 'user';
   const endsAtPress = stoppedByUser && arrival && at - arrival.t <= STILL_DRIVING_MS;
   const arrivedAt = endsAtPress ? at : (arrival?.t ?? null);
   const shortfall = shortfallOf(trip, at);
-  const ending = { source, startedAt, arrivedAt, leadIn, clockShiftMs: state.clockShiftMs, stoppedByUser, shortfall };
+  const ending = { source, startedAt, arrivedAt, boardedAt, leadIn, clockShiftMs, stoppedByUser, shortfall };
   effects.push({ type: 'close', tripId: id, ending });
 
   state.trip = null;

@@ -5,6 +5,7 @@ const TRAIL_MS = 15 * 60_000;
 const MAX_TRAIL_PLACES = 16;
 const MAX_COARSE_ACCURACY_M = 500;
 const SAME_PLACE_M = 150;
+const ERROR_PER_ACCURACY = 1.5;
 const MAX_LEG_M = 10_000;
 const MAX_LEG_MPS = 45;
 const WALKING_MPS = 1.7;
@@ -18,6 +19,8 @@ export function addToTrail(trail: Place[], seen: Place & { accuracyM: number | n
   const last = trail.at(-1);
   if ((seen.accuracyM ?? 0) > MAX_COARSE_ACCURACY_M || (last && seen.t < last.t)) return trail;
   if (last && metresBetween(last, seen) < SAME_PLACE_M) return [...trail.slice(0, -1), { ...last, t: seen.t }];
+  // A parked phone hops between masts, and each hop would be a leg.
+  if (last && metresBetween(last, seen) < ERROR_PER_ACCURACY * (seen.accuracyM ?? 0)) return trail;
   return recentPart([...trail, placeOf(seen)], seen.t).slice(-MAX_TRAIL_PLACES);
 }
 

@@ -9,7 +9,8 @@ const MIN_SPACING_MS = 180;
 const TOP_SPEED_MPS = 110;
 const SPEED_GAIN_MPS2 = 3;
 const SLACK_M = 30;
-/** How many fixes in a row must agree before the first is believed, and before a jump is. */
+const SILENCE = { seconds: 10, metres: 200 };
+/** How many fixes in a row must agree before the first or a guess is believed, and before a jump is. */
 const WITNESSES = { first: 3, jump: 8 };
 
 /** Tells the fixes that follow the car from stale, stray and repeated ones. */
@@ -17,6 +18,7 @@ export interface Screening {
   last: Fix | null;
   /** Fixes that agree with one another but not with `last`. */
   doubted: Fix[];
+  reportsSpeed: boolean;
 }
 
 export interface Screened {
@@ -26,7 +28,7 @@ export interface Screened {
   isJump: boolean;
 }
 
-export const NEW_SCREENING: Screening = { last: null, doubted: [] };
+export const NEW_SCREENING: Screening = { last: null, doubted: [], reportsSpeed: false };
 
 export function isUsable({ lat, lon, accuracyM }: Fix): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (accuracyM ?? 0) <= MAX_ACCURACY_M;
@@ -41,15 +43,23 @@ function canFollow(from: Fix, to: Fix): boolean {
   return metresBetween(from, to) <= speed * seconds + blurM;
 }
 
+/** After a silence almost anywhere is in reach, and a fix that lacks the receiver's usual speed may be a Wi-Fi guess. */
+function isLoneGuess({ last, reportsSpeed }: Screening, fix: Fix): boolean {
+  if (!last || !reportsSpeed || fix.speedMps) return false;
+  return secondsBetween(last, fix) > SILENCE.seconds && metresBetween(last, fix) > SILENCE.metres;
+}
+
 export function screenFix(screening: Screening, fix: Fix): Screened {
   const { last, doubted } = screening;
   const previous = doubted.at(-1) ?? last;
   if (previous && fix.t - previous.t < MIN_SPACING_MS) return { screening, believed: [], isJump: false };
-  if (last && canFollow(last, fix)) return { screening: { last: fix, doubted: [] }, believed: [fix], isJump: false };
+  const moved = { last: fix, doubted: [], reportsSpeed: screening.reportsSpeed || Boolean(fix.speedMps) };
+  const isJump = last !== null && !canFollow(last, fix);
+  if (last && !isJump && !isLoneGuess(screening, fix)) return { screening: moved, believed: [fix], isJump };
 
   const run = previous && canFollow(previous, fix) ? [...doubted, fix] : [fix];
-  if (run.length < (last ? WITNESSES.jump : WITNESSES.first)) {
-    return { screening: { last, doubted: run }, believed: [], isJump: false };
+  if (run.length < (isJump ? WITNESSES.jump : WITNESSES.first)) {
+    return { screening: { ...screening, doubted: run }, believed: [], isJump: false };
   }
-  return { screening: { last: fix, doubted: [] }, believed: run, isJump: last !== null };
+  return { screening: moved, believed: last && !isJump ? run.filter((to) => canFollow(last, to)) : run, isJump };
 }

@@ -10,6 +10,7 @@ export const STANDING_MPS = 0.5;
 const DRIFT_MPS = 1.2;
 const BRISK_WALK_MPS = 2.1;
 const CAR_LIKE_MPS = 2.5;
+const OUT_AND_BACK_SHARE = 0.5;
 
 /** Distance is measured in strides much longer than a fix's error, so that jitter and drift add nothing. */
 export interface Track {
@@ -18,6 +19,8 @@ export interface Track {
   mark: Fix | null;
   markBefore: Fix | null;
   stridesM: number;
+  /** Where the last car-like stride ended, and the distance up to there. */
+  driven: { to: Fix; stridesM: number } | null;
 }
 
 export interface TrackStep {
@@ -27,7 +30,7 @@ export interface TrackStep {
   carPaceMps: number | null;
 }
 
-export const NEW_TRACK: Track = { screening: NEW_SCREENING, mark: null, markBefore: null, stridesM: 0 };
+export const NEW_TRACK: Track = { screening: NEW_SCREENING, mark: null, markBefore: null, stridesM: 0, driven: null };
 
 function strideFor({ accuracyM, speedMps }: Fix): number {
   const motion = speedMps === null ? 'unknown' : speedMps < DRIFT_MPS ? 'standing' : 'moving';
@@ -47,6 +50,13 @@ function drivenDuringJump(from: Fix, to: Fix): number {
   return Math.min(from.speedMps ?? 0, to.speedMps ?? 0) * secondsBetween(from, to);
 }
 
+/** A jam crawls onwards. Slow strides that end near where they began were a walk from the car and back, or drift. */
+function withoutRoundTrip(driven: Track['driven'], setOffFrom: Fix, stridesM: number): number {
+  if (!driven) return stridesM;
+  const straightM = metresBetween(driven.to, setOffFrom);
+  return straightM < (stridesM - driven.stridesM) * OUT_AND_BACK_SHARE ? driven.stridesM + straightM : stridesM;
+}
+
 /** Includes the stride under way. */
 export function trackDistanceM({ stridesM, mark, screening: { last } }: Track): number {
   return stridesM + (mark && last ? metresBetween(mark, last) : 0);
@@ -54,17 +64,20 @@ export function trackDistanceM({ stridesM, mark, screening: { last } }: Track): 
 
 export function extendTrack(track: Track, next: Fix): TrackStep {
   const { screening, believed, isJump } = screenFix(track.screening, next);
-  let { mark, markBefore, stridesM } = track;
+  let { mark, markBefore, stridesM, driven } = track;
   let carPaceMps: number | null = null;
   if (isJump && track.screening.last && believed[0]) {
     stridesM = trackDistanceM(track) + drivenDuringJump(track.screening.last, believed[0]);
-    mark = null;
+    mark = driven = null;
   }
   for (const fix of believed) {
     if (mark && metresBetween(mark, fix) < strideFor(fix)) continue;
-    if (mark) stridesM += metresBetween(mark, fix);
-    if (mark && isCarLike(markBefore, mark, fix)) carPaceMps = paceBetween(mark, fix);
+    if (mark && isCarLike(markBefore, mark, fix)) {
+      carPaceMps = paceBetween(mark, fix);
+      stridesM = withoutRoundTrip(driven, mark, stridesM) + metresBetween(mark, fix);
+      driven = { to: fix, stridesM };
+    } else if (mark) stridesM += metresBetween(mark, fix);
     [markBefore, mark] = [mark, fix];
   }
-  return { track: { screening, mark, markBefore, stridesM }, believed, carPaceMps };
+  return { track: { screening, mark, markBefore, stridesM, driven }, believed, carPaceMps };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { cruise, SAMPLE_ORIGIN, stop, tunnel } from '@/simulator/drives';
 import { createRig } from '@/simulator/replay/rig';
-import type { RecordingMode, SensedEvent } from '@/types/sensing';
+import type { SensedEvent } from '@/types/sensing';
 import {
   at,
   command,
@@ -10,16 +10,12 @@ import {
   inOrder,
   MINUTE,
   reading,
+  record,
   T0,
   TOWN,
   tripsAfter,
   without,
 } from './testing/driving';
-
-async function record(mode: RecordingMode, events: SensedEvent[]) {
-  const rig = await createRig(mode, T0);
-  return { ...rig, trips: await tripsAfter(rig, inOrder(...events)) };
-}
 
 const unsensed = (events: SensedEvent[]) => without('activity', events);
 

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { buildDrive, cruise, stop, type DrivePlan, type Leg } from '@/simulator/drives';
-import type { Rig } from '@/simulator/replay/rig';
-import type { Activity, CommandSource, Confidence, SensedEvent } from '@/types/sensing';
+import { createRig, type Rig } from '@/simulator/replay/rig';
+import type { Activity, CommandSource, Confidence, RecordingMode, SensedEvent } from '@/types/sensing';
 
 export const T0 = Date.UTC(2027, 0, 6, 8);
 export const MINUTE = 60_000;
@@ -29,6 +29,11 @@ export async function tripsAfter(rig: Rig, events: SensedEvent[] = []) {
   await rig.phone.play(events);
   await rig.phone.advance(30 * MINUTE);
   return (await rig.app().trips.list({ limit: 100 })).reverse();
+}
+
+export async function record(mode: RecordingMode, events: SensedEvent[]) {
+  const rig = await createRig(mode, T0);
+  return { ...rig, trips: await tripsAfter(rig, inOrder(...events)) };
 }
 
 export function expectWithin(share: number, got: number | undefined, wanted: number) {
