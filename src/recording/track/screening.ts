@@ -18,6 +18,7 @@ export interface Screening {
   last: Fix | null;
   /** Fixes that agree with one another but not with `last`. */
   doubted: Fix[];
+  /** A speed has come, and no guess has had to be believed since. */
   reportsSpeed: boolean;
 }
 
@@ -53,9 +54,10 @@ export function screenFix(screening: Screening, fix: Fix): Screened {
   const { last, doubted } = screening;
   const previous = doubted.at(-1) ?? last;
   if (previous && fix.t - previous.t < MIN_SPACING_MS) return { screening, believed: [], isJump: false };
-  const moved = { last: fix, doubted: [], reportsSpeed: screening.reportsSpeed || Boolean(fix.speedMps) };
+  const isGuess = isLoneGuess(screening, fix);
+  const moved = { last: fix, doubted: [], reportsSpeed: Boolean(fix.speedMps) || (screening.reportsSpeed && !isGuess) };
   const isJump = last !== null && !canFollow(last, fix);
-  if (last && !isJump && !isLoneGuess(screening, fix)) return { screening: moved, believed: [fix], isJump };
+  if (last && !isJump && !isGuess) return { screening: moved, believed: [fix], isJump };
 
   const run = previous && canFollow(previous, fix) ? [...doubted, fix] : [fix];
   if (run.length < (isJump ? WITNESSES.jump : WITNESSES.first)) {

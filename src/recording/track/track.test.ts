@@ -20,6 +20,10 @@ it.each<[string, Fix[]]>([
   ['twenty seconds somewhere else', fixes.map((fix, i) => (i >= 50 && i < 70 ? astray(fix) : fix))],
   ['twin fixes', fixes.flatMap((fix) => [fix, { ...fix, t: fix.t + 1, lat: fix.lat + 0.0003 }])],
   ['a fix every ten seconds', fixes.filter((_, i) => i % 10 === 0)],
+  [
+    'a receiver that falls back to an occasional position',
+    fixes.flatMap((fix, i) => (i < 420 ? [fix] : i % 12 === 0 ? [{ ...fix, speedMps: null }] : [])),
+  ],
 ])('measures a drive within 2 per cent despite %s', (_, given) => {
   expect(Math.abs(measure(given) / distanceM - 1)).toBeLessThan(0.02);
 });

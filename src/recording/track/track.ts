@@ -10,7 +10,14 @@ export const STANDING_MPS = 0.5;
 const DRIFT_MPS = 1.2;
 const BRISK_WALK_MPS = 2.1;
 const CAR_LIKE_MPS = 2.5;
+const WANDER_PER_ACCURACY = 8;
 const OUT_AND_BACK_SHARE = 0.5;
+
+/** Where the last car-like stride ended, or else the track began, and the distance up to there. */
+interface Driven {
+  to: Fix;
+  stridesM: number;
+}
 
 /** Distance is measured in strides much longer than a fix's error, so that jitter and drift add nothing. */
 export interface Track {
@@ -19,8 +26,7 @@ export interface Track {
   mark: Fix | null;
   markBefore: Fix | null;
   stridesM: number;
-  /** Where the last car-like stride ended, and the distance up to there. */
-  driven: { to: Fix; stridesM: number } | null;
+  driven: Driven | null;
 }
 
 export interface TrackStep {
@@ -38,10 +44,13 @@ function strideFor({ accuracyM, speedMps }: Fix): number {
 }
 
 /** One quick stride can be a wandering fix, so the receiver's speed or the stride before has to agree. */
-function isCarLike(markBefore: Fix | null, mark: Fix, fix: Fix): boolean {
+function isCarLike(markBefore: Fix | null, mark: Fix, fix: Fix, drivenTo: Fix): boolean {
   if (paceBetween(mark, fix) < CAR_LIKE_MPS) return false;
   if ((fix.speedMps ?? 0) >= STANDING_MPS) return (fix.speedMps ?? 0) >= BRISK_WALK_MPS;
   if (!markBefore || metresBetween(markBefore, fix) <= metresBetween(markBefore, mark)) return false;
+  // Indoors, positions wander briskly but never get far from where the car stopped.
+  const wanderM = WANDER_PER_ACCURACY * (fix.accuracyM ?? ASSUMED_ACCURACY_M);
+  if (mark.t !== drivenTo.t && metresBetween(drivenTo, fix) < wanderM) return false;
   return paceBetween(markBefore, mark) >= CAR_LIKE_MPS;
 }
 
@@ -51,8 +60,7 @@ function drivenDuringJump(from: Fix, to: Fix): number {
 }
 
 /** A jam crawls onwards. Slow strides that end near where they began were a walk from the car and back, or drift. */
-function withoutRoundTrip(driven: Track['driven'], setOffFrom: Fix, stridesM: number): number {
-  if (!driven) return stridesM;
+function withoutRoundTrip(driven: Driven, setOffFrom: Fix, stridesM: number): number {
   const straightM = metresBetween(driven.to, setOffFrom);
   return straightM < (stridesM - driven.stridesM) * OUT_AND_BACK_SHARE ? driven.stridesM + straightM : stridesM;
 }
@@ -71,8 +79,9 @@ export function extendTrack(track: Track, next: Fix): TrackStep {
     mark = driven = null;
   }
   for (const fix of believed) {
+    driven ??= { to: fix, stridesM };
     if (mark && metresBetween(mark, fix) < strideFor(fix)) continue;
-    if (mark && isCarLike(markBefore, mark, fix)) {
+    if (mark && isCarLike(markBefore, mark, fix, driven.to)) {
       carPaceMps = paceBetween(mark, fix);
       stridesM = withoutRoundTrip(driven, mark, stridesM) + metresBetween(mark, fix);
       driven = { to: fix, stridesM };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { cruise, SAMPLE_ORIGIN, stop, type Leg } from '@/simulator/drives';
+import { createNoise } from '@/simulator/drives/random';
 import type { Fix, SensedEvent } from '@/types/sensing';
 import { at, command, drive, expectWithin, reading, record, TOWN, without } from './testing/driving';
 
@@ -76,6 +77,17 @@ describe('distance that was not driven', () => {
     const lit = drive(STREETS).events.filter(({ t }) => t < at(150) || t > at(180));
     const stray = { ...northBy(900, streets[165]!), speedMps: null };
     expectWithin(0.03, (await record('auto', [...lit, stray])).trips[0]?.distanceM, streetsM);
+  });
+
+  it('ends a trip on time while Wi-Fi positions wander around the parked car', async () => {
+    const noise = createNoise(1);
+    const wandering = times(180, (i) => {
+      const fix = { ...streets[315]!, t: at(335 + i * 20), speedMps: null, accuracyM: 35 };
+      return [{ ...northBy(noise() * 120, fix), lon: fix.lon + noise() * 0.0016 }];
+    });
+    const { trips, gpsOn } = await record('auto', [...drive(STREETS).events, ...wandering]);
+    expectWithin(0.05, trips[0]?.distanceM, streetsM);
+    expect(gpsOn[0]?.[1]).toBeLessThan(at(315 + 390));
   });
 
   it('does not join up a parked phone that hops between masts', async () => {
