@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { launchApp } from '@/services/permissions/testing/launchApp';
+import { killApp, launchApp, settle } from '@/services/permissions/testing/launchApp';
 import type { RecordingMode } from '@/types/sensing';
 import { createNodePhone } from '../createNodePhone';
 import { buildDrive, SAMPLE_LEGS, type SampleName } from '../drives';
@@ -35,6 +35,17 @@ it('counts each of several drives played in a row, and leaves the clock at now',
     expect(Math.round((now - trip.endedAt) / 60_000)).toBe(6);
   }
   expect(phone.clock.now()).toBe(now);
+});
+
+it('holds a drive that is played while the app is still starting', async () => {
+  const phone = createNodePhone();
+  killApp(phone, await launchApp(phone, 'auto'));
+  const playing = createPlayer(phone).play(sample('commute').events, { daysAgo: 0, isInstant: true });
+  await settle();
+  const { trips } = await launchApp(phone);
+  await playing;
+  const [trip] = await trips.list({ limit: 1 });
+  expect(trip?.distanceM).toBeCloseTo(8000, -3);
 });
 
 it('dates a drive days ago, between two played today', async () => {

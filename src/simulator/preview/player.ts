@@ -73,6 +73,8 @@ export function createPlayer(phone: SimulatedPhone) {
     const [first, last] = [events[0], events.at(-1)];
     if (!first || !last || playback.get().state === 'playing') return;
     playback.set({ state: 'playing', share: 0 });
+    // The panel is up before the app, which must be there to ask for GPS as the drive goes by.
+    await phone.whenAppListens();
 
     // Whoever pressed Start will want to press Stop.
     const settleMs = isGpsOn() ? 0 : SETTLE_MS;

@@ -21,7 +21,7 @@ export const en = {
   pace: { label: 'Pace', watch: 'Watch it', instant: 'At once' },
   daysAgo: { label: 'Days ago', error: (most: number) => `Enter a whole number from 0 to ${most}.` },
   playback: {
-    ready: 'Once the app is set up, pick a drive to play.',
+    ready: 'Pick a drive to play. The app records it only after sign-up.',
     playing: 'Driving…',
     neverOn: 'Nothing was recorded. Press Start trip first, or use automatic mode with its permissions.',
     wentOff: 'The drive is over.',

@@ -23,7 +23,7 @@ export const ja: PanelWords = {
   pace: { label: '再生方法', watch: '見ながら', instant: 'すぐに' },
   daysAgo: { label: '何日前', error: (most) => `0から${most}までの整数を入力してください。` },
   playback: {
-    ready: 'アプリの初期設定を終えてから、ドライブを選んでください。',
+    ready: 'ドライブを選んでください。記録されるのはアカウントの作成後です。',
     playing: '走行中…',
     neverOn: '記録されませんでした。先に記録を開始するか、権限を許可して自動モードにしてください。',
     wentOff: 'ドライブが終わりました。',
