@@ -12,10 +12,11 @@
 /*
  * Sheets are portalled to the body, so every such child takes the screen's place too.
  * The transform makes each the containing block of whatever is fixed inside it.
+ * A child with a style of its own is left alone: the share image's text is placed by measuring one.
  */
 .phone-screen,
 .phone-system,
-body > div:not(#root) {
+body > div:not(#root, [style]) {
   position: fixed;
   inset: var(--screen-box);
   display: flex;
