@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
+import * as Clipboard from 'expo-clipboard';
+import { Share } from 'react-native';
 import { afterEach, expect, test, vi } from 'vitest';
 import { readInviteCode } from '@/hooks/friends/readInviteCode';
 import { aDriver, openFreshApp, openSignedUpApp } from '@/services/account/testing/socialApp';
@@ -7,6 +9,8 @@ import { renderApp, router } from '@/testing/renderApp';
 import FriendsScreen from '../../../app/(main)/(tabs)/friends';
 import InviteScreen from '../../../app/invite/[code]';
 import { SocialWatcher } from './SocialWatcher';
+
+vi.mock('expo-clipboard', () => ({ setStringAsync: vi.fn(async () => true) }));
 
 const press = async (name: string | RegExp) => userEvent.click(await screen.findByRole('button', { name }));
 const rows = () => screen.getAllByTestId(/^(driver|my)-row$/).map((row) => row.textContent);
@@ -64,6 +68,19 @@ test('an invite shows its code and link', async () => {
   renderApp(<FriendsScreen />, (await openSignedUpApp()).services);
   await press('Invite');
   expect(await screen.findByText('http://127.0.0.1/i/STANDIN2')).toBeVisible();
+});
+
+test.each([
+  ['is missing', new Error('Share is not supported'), [['http://127.0.0.1/i/STANDIN2']]],
+  ['is dismissed', new DOMException('Share canceled', 'AbortError'), []],
+])('the link is copied only if there is no share sheet: one that %s', async (_case, error, copies) => {
+  vi.spyOn(Share, 'share').mockRejectedValue(error);
+  const copy = vi.mocked(Clipboard.setStringAsync).mockClear();
+  renderApp(<FriendsScreen />, (await openSignedUpApp()).services);
+  await press('Invite');
+  await press('Share link');
+  expect(copy.mock.calls).toEqual(copies);
+  expect(screen.queryByText(/did not work/)).toBeNull();
 });
 
 test('removing a friend asks first', async () => {

@@ -16,6 +16,10 @@ export function useInvite() {
   const creation = useServerAction(() => api.createInvite(), setInvite);
   const link = invite ? device.apiUrl + invitePagePath(invite.code) : '';
   const fail = () => setNotice(text.notShared);
+  const copy = () =>
+    void Clipboard.setStringAsync(link).then((isDone) => (isDone ? setNotice(text.copied) : fail()), fail);
+  // Many browsers have no share sheet, and those that do report its dismissal as an error.
+  const copyUnlessDismissed = (error: Error) => error.name === 'AbortError' || copy();
 
   return {
     isOpen,
@@ -31,7 +35,7 @@ export function useInvite() {
       creation.run();
     },
     close: () => setIsOpen(false),
-    share: ({ code }: Invite) => void Share.share({ message: text.message(link, code) }).catch(fail),
-    copy: () => void Clipboard.setStringAsync(link).then((isDone) => (isDone ? setNotice(text.copied) : fail()), fail),
+    share: ({ code }: Invite) => void Share.share({ message: text.message(link, code) }).catch(copyUnlessDismissed),
+    copy,
   };
 }
