@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { BoardAge } from '@/components/account/BoardStatus';
+import { BoardAge, SuspensionBanner } from '@/components/account/BoardStatus';
 import { Card, Figure, Icon, Tap, Txt, Wrap } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useLeague } from '@/hooks/league/useLeague';
 import { NO_VALUE } from '@/i18n/formats';
+import { failedWith } from '@/services/api/ApiError';
 import { describeFailure } from '@/services/api/describeFailure';
 import { space } from '@/theme';
 import type { FinishedTrip } from '@/types/trip';
@@ -17,6 +18,7 @@ export function LeaguePositionCard({ trip }: { trip?: FinishedTrip }) {
   const router = useRouter();
   const board = useLeague();
   const { data: league, me, error } = board;
+  if (failedWith(error, 'suspended')) return <SuspensionBanner error={error} />;
 
   function note() {
     if (!league) return error && describeFailure(error, words);

@@ -53,6 +53,16 @@ test('a suspension gives its reason', async () => {
   expect(await screen.findByText(/Reason: Rude handle/)).toBeVisible();
 });
 
+test('a suspension takes the place of the last known position', async () => {
+  const { server, services } = await seated();
+  renderApp(<LeaguePositionCard />, services);
+  await screen.findByText(/^#\d/);
+  server.league = () => Promise.reject(new ApiError('suspended', 'Rude handle'));
+  void services.refreshBoards();
+  expect(await screen.findByText(/Reason: Rude handle/)).toBeVisible();
+  expect(screen.queryByTestId('league-position')).toBeNull();
+});
+
 test.each([
   [null, 'Finalising last week'],
   ['demote', 'You moved down a tier'],
