@@ -67,6 +67,7 @@ test('acceptance 11: deleting the account returns to onboarding with nothing lef
   const stored = () =>
     page.evaluate(() => Object.keys(localStorage).filter((key) => /^(account|boards|friends|settings|sync)/.test(key)));
   await expect.poll(stored).toEqual([]);
+  await expect(page.getByRole('textbox', { name: 'Handle', exact: true })).toBeEmpty();
   expect(await readPhoneDatabase(page)).toEqual({});
 
   // The phone's permissions are already given, so onboarding asks for none.

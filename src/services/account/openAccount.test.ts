@@ -73,6 +73,16 @@ test('a 401 leads to onboarding, keeps the trips and never uploads them to the n
   expect(server.memory.summaries.size).toBe(0);
 });
 
+test.each(['deleted', 'signed out'])('onboarding is offered no handle of an account just %s', async (fate) => {
+  const { server, services } = await openSignedUpApp();
+  const { account, settings, api } = services;
+  vi.spyOn(server, 'league').mockRejectedValue(new ApiError('unauthorized'));
+  // Onboarding opens as soon as the settings change, before the keychain is cleared.
+  const offered = new Promise((resolve) => settings.subscribe(() => resolve(account.knownHandle())));
+  await (fate === 'deleted' ? account.delete() : expect(api.league()).rejects.toThrow());
+  expect(await offered).toBeNull();
+});
+
 test('a late 401 for a deleted account does not sign out the next one', async () => {
   const { server, services } = await openSignedUpApp();
   let refuse = () => {};

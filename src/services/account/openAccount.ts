@@ -116,8 +116,11 @@ export async function openAccount({ device, connect, detachPhone, returnToOnboar
 
   const account = {
     identity: identity as Observable<Identity | null>,
-    /** The handle of an account that this phone still has the token for. Signing up takes that account up again. */
-    knownHandle: async () => (await keychain.owner.read())?.handle ?? null,
+    /**
+     * The handle of an account that this phone still has the token for. Signing up takes that account up again.
+     * It waits its turn, since onboarding opens and asks while a deletion or sign-out is still under way.
+     */
+    knownHandle: () => inTurn(async () => (isErasing.get() ? null : ((await keychain.owner.read())?.handle ?? null))),
     /** Safe to repeat, also after a lost reply. Rejects with an `ApiError`. */
     signUp: (handle: string) =>
       inTurn(async () => {
