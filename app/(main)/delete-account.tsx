@@ -8,19 +8,24 @@ export default function DeleteAccountScreen() {
   return (
     <Screen
       title={text.title}
-      footer={<Button look="destructive" label={text.confirm} disabled={!isConfirmed} busy={isBusy} onPress={run} />}
+      isFooterTall
+      footer={
+        <>
+          <Field
+            label={text.field}
+            help={text.fieldHelp(handle)}
+            error={failure}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <Button look="destructive" label={text.confirm} disabled={!isConfirmed} busy={isBusy} onPress={run} />
+        </>
+      }
     >
       <Banner icon="warning-outline" tone="bad" title={text.warning} help={text.help} />
-      <Field
-        label={text.field}
-        help={text.fieldHelp(handle)}
-        error={failure}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        value={typed}
-        onChangeText={setTyped}
-      />
     </Screen>
   );
 }

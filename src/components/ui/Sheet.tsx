@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
@@ -23,24 +23,26 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      avoidKeyboard
       backdropColor={palette.scrim}
       backdropTransitionOutTiming={1}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={[styles.stage, { paddingTop: insets.top + space.lg }]}
+      style={styles.modal}
     >
-      <View onAccessibilityEscape={onClose} style={[styles.sheet, look]}>
-        <View style={styles.header}>
-          <Txt role="heading" size="subheading" maxScale={TITLE_MAX_SCALE} style={styles.title}>
-            {title}
-          </Txt>
-          <IconTap icon="close" label={words.common.close} onPress={onClose} />
+      {/* The modal's own `avoidKeyboard` leaves Android to resize the window, which an edge-to-edge one does not. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, look]}>
+          <View style={styles.header}>
+            <Txt role="heading" size="subheading" maxScale={TITLE_MAX_SCALE} style={styles.title}>
+              {title}
+            </Txt>
+            <IconTap icon="close" label={words.common.close} onPress={onClose} />
+          </View>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -63,7 +65,8 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  stage: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     width: '100%',
     maxWidth: CONTENT_WIDTH,
