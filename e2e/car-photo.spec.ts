@@ -44,7 +44,9 @@ test('acceptance 7: the plate is unreadable in the preview and in the stored pho
   }
 });
 
-test('bad files are named, a tap blurs, and a failed upload can be tried again', async ({ page }) => {
+test('bad files are named, a tap blurs, a failed upload can be tried again, and the photo removed', async ({
+  page,
+}) => {
   await onboard(page, { mode: 'Manual' });
   await openApp(page, '/car-photo');
   await choose(page, { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') });
@@ -66,4 +68,9 @@ test('bad files are named, a tap blurs, and a failed upload can be tried again',
   await expect(page.getByText('The photo was not uploaded')).toBeVisible();
   await setOnline(page, true);
   expect(await lettering(await upload(page, 'Try again'), windowEdge)).toBeLessThan(UNREADABLE / 2);
+
+  await openApp(page, '/car');
+  await page.getByRole('button', { name: 'Remove the photo' }).click();
+  await expect(page.getByText('Your car photo is removed')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add a photo' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { CarArtPicker } from '@/components/car/CarArtPicker';
 import { CarImage } from '@/components/car/CarImage';
-import { Banner, Button, Card, Label, Screen, Txt } from '@/components/ui';
+import { Banner, Button, Card, Label, Screen, showToast, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useProfile } from '@/hooks/account/useProfile';
@@ -14,7 +14,7 @@ export default function CarScreen() {
   const { settings, changeSettings } = useSettings();
   const router = useRouter();
   const carPhotoUrl = useProfile().data?.carPhotoUrl ?? null;
-  const removal = useServerAction(useServices().api.removePhoto);
+  const removal = useServerAction(useServices().api.removePhoto, () => showToast(words.photo.removed, 'good'));
 
   return (
     <Screen title={words.car.title}>

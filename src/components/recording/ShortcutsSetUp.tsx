@@ -1,4 +1,4 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { Button, Card, Label, showToast, Txt } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { space } from '@/theme';
@@ -6,7 +6,13 @@ import { space } from '@/theme';
 /** iOS lets no app make an automation, so the driver is shown how. */
 export function ShortcutsSetUp() {
   const text = useAppearance().words.recording.carConnect;
-  const openShortcuts = () => void Linking.openURL('shortcuts://').catch(() => showToast(text.shortcutsMissing, 'bad'));
+
+  function openShortcuts() {
+    // A browser reports no failure for a link that nothing opens.
+    if (Platform.OS === 'web') return showToast(text.shortcutsNeedsPhone);
+    Linking.openURL('shortcuts://').catch(() => showToast(text.shortcutsMissing, 'bad'));
+  }
+
   return (
     <Card>
       <Label role="heading">{text.shortcutsLabel}</Label>

@@ -15,6 +15,7 @@ export const photo = {
   someFound: 'Check that every plate is covered.',
   upload: 'Use this photo',
   uploaded: 'Your car photo is saved',
+  removed: 'Your car photo is removed',
   uploadFailed: 'The photo was not uploaded',
   faults: {
     cameraDenied: 'The camera is not allowed. Allow it in Settings, or choose a photo.',

@@ -156,6 +156,7 @@ export const recording = {
       'Make a second automation for Disconnects, with the “End Trip” action.',
     ],
     openShortcuts: 'Open Shortcuts',
+    shortcutsNeedsPhone: 'Shortcuts opens only on a real iPhone.',
     shortcutsMissing: 'Shortcuts did not open. Install it from the App Store.',
     carLabel: 'Your car’s Bluetooth',
     noCar: { title: 'No car chosen', help: 'Pick it from the devices paired with this phone.' },

@@ -17,6 +17,7 @@ export const photo: Dictionary['photo'] = {
   someFound: 'すべてのナンバーが隠れているか確認してください。',
   upload: 'この写真を使う',
   uploaded: '車の写真を保存しました',
+  removed: '車の写真を削除しました',
   uploadFailed: '写真を送信できませんでした',
   faults: {
     cameraDenied: 'カメラが許可されていません。設定で許可するか、写真を選んでください。',

@@ -154,6 +154,7 @@ export const recording: Dictionary['recording'] = {
       '「接続解除」のオートメーションも作り、「ドライブを終了」アクションを追加します。',
     ],
     openShortcuts: 'ショートカットを開く',
+    shortcutsNeedsPhone: 'ショートカットは実機のiPhoneでのみ開けます。',
     shortcutsMissing: 'ショートカットを開けませんでした。App Storeから入手してください。',
     carLabel: '車のBluetooth',
     noCar: { title: '車が選ばれていません', help: 'この端末とペア設定済みの機器から選んでください。' },
