@@ -61,8 +61,9 @@ export function layoutFaults(root: Element): string[] {
     }
   }
 
-  // What scrolls passes under the bars, so only pieces that move together can collide.
-  for (const layer of Map.groupBy(pieces, ({ parents }) => parents.find(scrolls)).values()) {
+  // What scrolls passes under the bars, and a toast lies over the title, so only pieces that move together can collide.
+  const isLayer = (element: Element) => scrolls(element) || element.matches('[data-testid=toast]');
+  for (const layer of Map.groupBy(pieces, ({ parents }) => parents.find(isLayer)).values()) {
     for (const [index, { node, box }] of layer.entries()) {
       for (const other of layer.slice(index + 1)) {
         const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);

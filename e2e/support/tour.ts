@@ -126,7 +126,10 @@ export async function tourApp({ page, language, skipDays, inspect }: Plan) {
   async function seeSettings() {
     await see('settings', settings.about);
     await visit('health', recording.health.title, recording.health.outcomes.kept);
-    await visit('car-connect', recording.carConnect.link, recording.carConnect.shortcutsLabel);
+    await press(recording.carConnect.link);
+    await press(recording.carConnect.openShortcuts);
+    await see('car-connect', recording.carConnect.shortcutsNeedsPhone);
+    await back();
     await visit('blocked', account.blocked.title, account.blocked.help);
     await visit('delete-account', account.deletion.title, account.deletion.warning);
     await visit('privacy', settings.privacy.title, settings.privacy.headline);
@@ -174,7 +177,6 @@ export async function tourApp({ page, language, skipDays, inspect }: Plan) {
   await seeBoards();
   await skipDays(DAYS_TO_NEXT_WEEK);
   await openApp(page);
-  // The panel is ready before the app is, and a drive played then would go unheard.
   await see('home', home.standingBy.auto);
   await playDrive(page);
   await expect(shown(page, 'drive-distance')).toBeVisible();
