@@ -1,5 +1,8 @@
-import { audit, expect } from './support';
+import { localDateAt, type League } from '@driving-tracker/contract';
+import { audit, expect, expectAccessible, onboard, openApp, openTab } from './support';
 import { test } from './support/datedServer';
+import { addDrive } from './support/rivals';
+import { authorizationOf, press, shown } from './support/social';
 import { tourApp } from './support/tour';
 
 // The smallest phone, under the simulator's strip.
@@ -19,6 +22,48 @@ for (const [language, colorScheme] of [
     expect(faults).toEqual([]);
   });
 }
+
+test('demotion, suspension and failing storage can be read in both themes', async ({ page, wednesday }) => {
+  async function inspect(text: string) {
+    await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await expectAccessible(page);
+    }
+  }
+
+  await onboard(page, { mode: 'Manual' });
+  await addDrive(page.request, await authorizationOf(page), localDateAt(wednesday, 0), 5000);
+  await page.route(
+    ({ pathname }) => pathname === '/league',
+    async (route) => {
+      const league: League = await (await route.fetch()).json();
+      const standings = league.standings.map((standing) => ({ ...standing, zone: 'demote' }));
+      await route.fulfill({ json: { ...league, tier: 2, standings } });
+    },
+  );
+  await openApp(page, '/league');
+  await inspect('Demotion zone');
+
+  const json = { code: 'suspended', message: 'The photo is not of a car' };
+  await page.route(
+    ({ pathname }) => pathname === '/league',
+    (route) => route.fulfill({ status: 403, json }),
+  );
+  await page.reload();
+  await inspect('Account suspended');
+
+  await openTab(page, 'Home');
+  await expect(shown(page, 'league-position')).toBeHidden();
+  // The database runs in a worker.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await press(page, 'Start trip');
+  await inspect('Your drive cannot be saved');
+});
 
 const FAULTY_PAGES = [
   [/^color-contrast/, '<p style="color: #ccc">Faint</p>'],
