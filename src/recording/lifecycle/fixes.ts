@@ -9,6 +9,7 @@ import { ONLY_A_VEHICLE_MPS, type OpenTrip, type RecorderState, type Turn } from
 const APPROXIMATE_M = 500;
 /** Movement with no longer pause than this is one run. */
 const SAME_RUN_MS = 25_000;
+const BRISK_RIDE_MPS = 9;
 /** Progress with no motion readings holds a trip open for less long, so it is looked for in shorter steps. */
 const CRAWL_M = { automotive: 150, unsensed: 75 };
 
@@ -31,9 +32,11 @@ function setOffByHand(state: RecorderState, trip: OpenTrip) {
 /** False when the movement is put down to the walk or the bike ride that the sensor reports. */
 function takeMovement(state: RecorderState, trip: OpenTrip, fix: Fix, paceMps: number): boolean {
   if (trip.source !== 'auto' && trip.movedAt === null) setOffByHand(state, trip);
-  const isFast = Math.min(paceMps, fix.speedMps ?? Infinity) >= ONLY_A_VEHICLE_MPS;
-  trip.isCarsRun = isFast || state.motion?.activity === 'automotive' || (trip.isCarsRun && isSameRun(trip, fix));
-  if (isFast || !isOutOfCar(state)) trip.overruledAt = fix.t;
+  const speedMps = Math.min(paceMps, fix.speedMps ?? Infinity);
+  const overrules = !isOutOfCar(state) || speedMps >= ONLY_A_VEHICLE_MPS;
+  const looksDriven = !state.motion || state.motion.activity === 'automotive' || speedMps >= BRISK_RIDE_MPS;
+  trip.isCarsRun = (overrules && looksDriven) || (trip.isCarsRun && isSameRun(trip, fix));
+  if (overrules) trip.overruledAt = fix.t;
   // Phones often say "cycling" for the last slow streets, so a run that began in the car stays the car's.
   else if (!trip.isCarsRun) return false;
   trip.movedAt = fix.t;

@@ -44,7 +44,7 @@ export interface OpenTrip {
   progress: Place | null;
   /** The last place reached slowly with no motion readings to tell a crawl from a walk. */
   slowProgress: Place | null;
-  /** The sensor said automotive during the latest run of movement, or its pace did. */
+  /** The latest run of movement is the car's, by the sensor or by its pace. */
   isCarsRun: boolean;
   /** The last reading on foot or bicycle. */
   outOfCarAt: number | null;

@@ -67,6 +67,12 @@ describe('distance that was not driven', () => {
     expectWithin(0.03, trips[0]?.distanceM, distanceM);
   });
 
+  it('keeps them after a red light too, when the car set off faster than a bicycle', async () => {
+    const { events, distanceM } = drive([...STREETS, stop(40), cruise(45, 180), stop(15)]);
+    const { trips } = await record('auto', [...events, reading(315, 'stationary'), reading(380, 'cycling')]);
+    expectWithin(0.03, trips[0]?.distanceM, distanceM);
+  });
+
   it.each([null, 0])('ignores a far fix with a speed of %s in the silence after parking', async (speedMps) => {
     const stray = { ...northBy(800, streets[315]!), t: at(420), speedMps, accuracyM: 35 };
     const { trips } = await record('auto', [...drive(STREETS).events, stray]);
