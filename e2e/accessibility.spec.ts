@@ -1,7 +1,8 @@
 import { localDateAt, type League } from '@driving-tracker/contract';
-import { audit, expect, expectAccessible, onboard, openApp, openTab } from './support';
+import { audit, expect, expectAccessible, expectJapaneseFont, onboard, openApp, openTab } from './support';
 import { test } from './support/datedServer';
 import { addDrive } from './support/rivals';
+import { tourSidePaths } from './support/sidePaths';
 import { authorizationOf, press, shown } from './support/social';
 import { tourApp } from './support/tour';
 
@@ -12,15 +13,19 @@ for (const [language, colorScheme] of [
   ['en', 'dark'],
   ['ja', 'light'],
 ] as const) {
-  test(`every screen can be read and used: ${language}, ${colorScheme}`, async ({ page, skipDays }) => {
-    test.slow();
-    const faults: string[] = [];
-    page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
-    await page.emulateMedia({ colorScheme });
-    const inspect = async (name: string) => void faults.push(...(await audit(page)).map((each) => `${name}: ${each}`));
-    await tourApp({ page, language, skipDays, inspect });
-    expect(faults).toEqual([]);
-  });
+  for (const [subject, tour] of Object.entries({ 'every screen': tourApp, 'every side path': tourSidePaths })) {
+    test(`${subject} can be read and used: ${language}, ${colorScheme}`, async ({ page, skipDays }) => {
+      test.slow();
+      if (language === 'ja') await expectJapaneseFont(page);
+      const faults: string[] = [];
+      page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
+      await page.emulateMedia({ colorScheme });
+      const inspect = async (name: string) =>
+        void faults.push(...(await audit(page)).map((each) => `${name}: ${each}`));
+      await tour({ page, language, skipDays, inspect });
+      expect(faults).toEqual([]);
+    });
+  }
 }
 
 test('demotion, suspension and failing storage can be read in both themes', async ({ page, wednesday }) => {

@@ -52,3 +52,13 @@ export async function audit(page: Page, within = 'body'): Promise<string[]> {
 export async function expectAccessible(page: Page, within?: string) {
   expect(await audit(page, within)).toEqual([]);
 }
+
+/** Without one, Japanese is drawn as narrow boxes, which fit anywhere. */
+export async function expectJapaneseFont(page: Page) {
+  const width = await page.evaluate(() => {
+    const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
+    pen.font = '100px sans-serif';
+    return pen.measureText('運').width;
+  });
+  expect(width, 'The browser needs a Japanese font, such as Noto Sans CJK').toBeCloseTo(100, 0);
+}

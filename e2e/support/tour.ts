@@ -1,44 +1,22 @@
-import { expect, type Page } from '@playwright/test';
-import { dictionaries, type Language } from '../../src/i18n';
+import { expect } from '@playwright/test';
+import { dictionaries } from '../../src/i18n';
 import { carPhoto } from './carPhotos';
 import { openApp, openTab } from './driver';
 import { answerPrompt, chooseSetting, playDrive, setOnline } from './phone';
 import { addFriend, addRivals } from './rivals';
 import { authorizationOf, shown } from './social';
-
-interface Plan {
-  page: Page;
-  language: Language;
-  skipDays: (days: number) => Promise<void>;
-  inspect: (name: string) => Promise<void>;
-}
+import { createTourGuide, type TourPlan } from './tourGuide';
 
 const DAYS_TO_NEXT_WEEK = 6;
 // Both tours use one server, so each adds its language to a handle.
 const RIVALS = ['WWWWWWWWWWWWWWWWWW', 'night_owl', 'Mika', 'slow_lane', 'K', 'ana', 'ben', 'cy', 'dee', 'eli', 'flo'];
 
 /** Uses the whole app as a new driver, and calls `inspect` at each screen, sheet and state. */
-export async function tourApp({ page, language, skipDays, inspect }: Plan) {
+export async function tourApp(plan: TourPlan) {
+  const { page, language, skipDays, inspect } = plan;
   const { common, onboarding, recording, home, drive, history, league, friends, premium, settings, account, photo } =
     dictionaries[language];
-  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
-  const back = () => press(common.back);
-  const tab = (name: keyof typeof common.tabs) => openTab(page, common.tabs[name]);
-
-  /** `sign` is text that shows once the screen is ready. */
-  async function see(name: string, sign: string) {
-    await expect(
-      page.getByText(sign).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).first(),
-    ).toBeVisible();
-    await inspect(name);
-  }
-
-  async function visit(name: string, control: string, sign: string, exit = common.back) {
-    await press(control);
-    await see(name, sign);
-    await press(exit);
-    await expect(page.getByRole('dialog')).toBeHidden();
-  }
+  const { press, back, tab, see, visit } = createTourGuide(plan);
 
   async function signUp() {
     await page.addInitScript((text) => (localStorage.settings ??= text), JSON.stringify({ language }));
