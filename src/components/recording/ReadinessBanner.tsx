@@ -11,7 +11,8 @@ import { PromptSheet } from './PromptSheet';
 /** Names the gravest fault, what still works and the one step that mends it. Mere advice is left to the health screen. */
 export function ReadinessBanner() {
   const { words } = useAppearance();
-  const { fault, alternative, platform } = useReadiness();
+  const readiness = useReadiness();
+  const { fault, alternative } = readiness;
   const remedy = useRemedy();
   const { remedies, requirements } = words.recording;
   const buttonFor = (step: Remedy) => ({ label: remedies[step.type], onPress: () => remedy.apply(step) });
@@ -23,7 +24,7 @@ export function ReadinessBanner() {
             icon={REQUIREMENT_ICONS[fault.requirement]}
             tone={STAKE_TONES[fault.stake]}
             title={requirements[fault.requirement].fault}
-            help={explainFault(fault, platform, words)}
+            help={explainFault(fault, readiness, words)}
             action={buttonFor(fault.remedy)}
             alternative={alternative ? buttonFor(alternative) : undefined}
           />

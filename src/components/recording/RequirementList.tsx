@@ -19,7 +19,8 @@ function StateChip({ check: { state, stake } }: { check: Check }) {
 export function RequirementList() {
   const { words } = useAppearance();
   const { health, requirements, remedies } = words.recording;
-  const { checks, fault, platform } = useReadiness();
+  const readiness = useReadiness();
+  const { checks, fault } = readiness;
   const remedy = useRemedy();
   return (
     <>
@@ -38,7 +39,7 @@ export function RequirementList() {
             {check.state === 'missing' && (
               <View style={styles.remedy}>
                 <Txt size="small" ink="softInk">
-                  {explainFault(check, platform, words)}
+                  {explainFault(check, readiness, words)}
                 </Txt>
                 <Button
                   look={check.requirement === fault?.requirement ? 'filled' : 'outlined'}

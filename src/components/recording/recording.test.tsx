@@ -42,6 +42,15 @@ test('choosing Automatic under While Using names the next step, and raises no pr
   expect(phone.promptsShown).toEqual([]);
 });
 
+test.each([
+  ['auto', 'set Location to Always'],
+  ['manual', 'set Location to While Using the App'],
+  ['carconnect', 'set Location to While Using the App'],
+] as const)('with location refused, one visit to Settings is enough for %s mode', async (mode, step) => {
+  renderApp(<RecordingSettings />, await launchApp(createNodePhone({ system: { location: 'never' } }), mode));
+  expect(screen.getByTestId('readiness-banner')).toHaveTextContent(step);
+});
+
 test('Automatic cannot be chosen without motion access', async () => {
   renderApp(<RecordingSettings />, await launchApp(createNodePhone({ system: { motion: 'denied' } }), 'manual'));
   expect(screen.getByRole('radio', { name: 'Automatic' })).toHaveAttribute('aria-disabled', 'true');
