@@ -22,9 +22,9 @@ const STYLE = `
   @media (prefers-color-scheme: dark) {
     :root { --page: #0a0b14; --text: #e2e8f0; --second: #94a3b8; --accent: #818cf8; --line: #1e2038 }
   }
-  body { margin: 0; background: var(--page); color: var(--text); font: 16px/1.5 'Noto Sans', system-ui, sans-serif }
+  body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 'Noto Sans', system-ui, sans-serif }
   main { max-width: 400px; margin: 0 auto; padding: 48px 24px; text-align: center }
-  h1 { font-size: 26px; line-height: 1.3 }
+  h1 { font-size: min(1.625rem, 40px); line-height: 1.3 }
   p { color: var(--second) }
   code { display: block; margin: 24px 0; padding: 24px 0; border: 1px solid var(--line); border-radius: 12px;
     color: var(--accent); font: 700 36px ui-monospace, monospace; letter-spacing: 4px; user-select: all }
