@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { dictionaries } from '../../src/i18n';
 import { carPhoto } from './carPhotos';
-import { openApp, openTab } from './driver';
+import { openApp } from './driver';
 import { answerPrompt, chooseSetting, playDrive, setOnline } from './phone';
 import { addFriend, addRivals } from './rivals';
 import { authorizationOf, shown } from './social';
