@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { STRAY_LIFE_MS } from '../src/services/sync/strayCalls';
 import { buildDrive, cruise, stop } from '../src/simulator/drives';
 import { expect, uniqueHandle } from './support';
 import { test as dated } from './support/datedServer';
@@ -43,11 +44,15 @@ async function uninstall({ phone: { device } }: FrailPhone) {
   for (const key of await device.keyValue.getAllKeys()) await device.keyValue.removeItem(key);
 }
 
-async function expectAgreement(app: FrailPhone) {
+async function reconnect(app: FrailPhone) {
   app.link = 'sound';
   app.phone.isOnline.set(true);
+  await app.services.sync.flush();
+}
+
+async function expectAgreement(app: FrailPhone) {
+  await reconnect(app);
   const { api, sync, settings } = app.services;
-  await sync.flush();
   const driven = (await tripsOn(app)).filter((trip) => !trip.isPassenger);
   const distanceM = driven.reduce((sum, trip) => sum + Math.round(trip.distanceM), 0);
   expect((await api.friends()).me).toMatchObject({ distanceM, streak: Math.min(driven.length, 1) });
@@ -143,7 +148,7 @@ const stepArbitrary = fc.record({
   lifeSteps: fc.oneof(fc.constant(Infinity), fc.nat(25)),
 });
 
-test('after any mix of changes, outages, lost replies, kills and corruption, phone and server agree', async ({
+test('after any mix of changes, outages, lost or late calls, kills and corruption, phone and server agree', async ({
   install,
 }) => {
   const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 20, maxLength: 30 }), async (steps) => {
@@ -159,6 +164,8 @@ test('after any mix of changes, outages, lost replies, kills and corruption, pho
       const id = Object.keys(before)[pick % Object.keys(before).length];
 
       if (action === 'drive' || id === undefined) {
+        // Drives move the clock on, and no request is held past a stray call's life.
+        await app.releaseDelayed();
         await drive(app);
         await app.survives(lifeSteps, () => pressStop(app));
         await pressStop(app);
@@ -168,7 +175,12 @@ test('after any mix of changes, outages, lost replies, kills and corruption, pho
       } else if (action === 'corrupt') {
         // Unreadable settings lead to onboarding, which has a test of its own.
         const keys = (await keyValue.getAllKeys()).filter((key) => key !== 'settings');
-        await app.restart(() => keyValue.setItem(keys[pick % keys.length], '[{"tripId":'));
+        const key = keys[pick % keys.length];
+        await app.restart(async () => {
+          // This record is the only guard against a delayed call.
+          if (key === 'sync.strayCalls') await app.releaseDelayed();
+          await keyValue.setItem(key, '[{"tripId":');
+        });
       } else if (action === 'share') {
         await app.survives(lifeSteps, () => settings.change({ statusSharing: !settings.get().statusSharing }));
       } else {
@@ -178,6 +190,9 @@ test('after any mix of changes, outages, lost replies, kills and corruption, pho
         expect(allowed).toContainEqual(await marksOn());
       }
     }
+    await reconnect(app);
+    await app.releaseDelayed();
+    await app.phone.advance(STRAY_LIFE_MS);
     await expectAgreement(app);
     await app.kill();
   });

@@ -1,7 +1,7 @@
 import { createServices } from '../../src/services/createServices';
 import { createNodePhone } from '../../src/simulator/createNodePhone';
 
-export const LINKS = ['sound', 'losesReplies', 'losesRequests', 'proxyFails'] as const;
+export const LINKS = ['sound', 'losesReplies', 'losesRequests', 'delaysRequests', 'proxyFails'] as const;
 
 const forever = () => new Promise<never>(() => {});
 
@@ -27,10 +27,12 @@ export type FrailPhone = Awaited<ReturnType<typeof openFrailPhone>>;
 /** The app's services with no screen, on a real server, over a link that fails and in a process that can be killed. */
 export async function openFrailPhone(apiUrl: string, now: number) {
   let inFlight: Promise<unknown> = Promise.resolve();
+  const delayed: Parameters<typeof fetch>[] = [];
   async function connect(...request: Parameters<typeof fetch>) {
     const { link } = app;
     if (link === 'proxyFails') return new Response('<h1>Bad Gateway</h1>', { status: 502 });
-    if (link === 'losesRequests') throw new TypeError('Network request failed');
+    if (link === 'delaysRequests') delayed.push(request);
+    if (link === 'losesRequests' || link === 'delaysRequests') throw new TypeError('Network request failed');
     const reply = fetch(...request);
     inFlight = Promise.allSettled([inFlight, reply]);
     if (link === 'sound') return reply;
@@ -65,6 +67,10 @@ export async function openFrailPhone(apiUrl: string, now: number) {
     link: 'sound' as (typeof LINKS)[number],
     services: await launch(),
     kill,
+    /** The oldest arrives last, where it does most harm. */
+    async releaseDelayed() {
+      for (const request of delayed.splice(0).reverse()) await fetch(...request);
+    },
     async restart(meanwhile?: () => Promise<unknown>) {
       await kill();
       await meanwhile?.();

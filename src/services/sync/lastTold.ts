@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { openStoredValue } from '../storage/storedValue';
 import type { KeyValueStore } from '../storage/types';
+import type { StrayCalls } from './strayCalls';
+
+export interface ToldRecords {
+  keyValue: KeyValueStore;
+  strayCalls: StrayCalls;
+}
 
 /** For state where only the latest value matters: remembers what the server is known to hold. */
-export async function openLastTold<T>(keyValue: KeyValueStore, key: string, send: (value: T) => Promise<unknown>) {
+export async function openLastTold<T>(
+  { keyValue, strayCalls }: ToldRecords,
+  key: string,
+  send: (value: T) => Promise<unknown>,
+) {
   const told = await openStoredValue(keyValue, key, z.string().nullable(), null);
   let resets = 0;
   return {
@@ -13,8 +23,8 @@ export async function openLastTold<T>(keyValue: KeyValueStore, key: string, send
       const resetsBefore = resets;
       // If the reply is lost, the server may hold either value.
       await told.reset();
-      await send(value);
-      if (resets === resetsBefore) await told.update(() => text);
+      const { isFinal } = await strayCalls.send(key, text, () => send(value));
+      if (isFinal && resets === resetsBefore) await told.update(() => text);
     },
     reset() {
       resets += 1;

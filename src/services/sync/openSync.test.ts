@@ -43,6 +43,16 @@ test('in the background, the status and the summary are out before the wake ends
   expect(server.memory.summaries.size).toBe(1);
 });
 
+test('in the background, a drive is recorded while the server keeps its status waiting', async () => {
+  const { phone, server, services } = await openSignedUpApp();
+  await services.settings.change({ statusSharing: true, mode: 'auto' });
+  await services.sync.flush();
+  server.sendPresence = () => new Promise(() => {});
+  phone.isForeground.set(false);
+  await phone.play(buildDrive({ startAt: phone.clock.now(), legs: SAMPLE_LEGS.commute }).events);
+  expect(services.recorder.status.get().live?.distanceM).toBeGreaterThan(7500);
+});
+
 test('the server hears of premium, and a theme is none of its business', async () => {
   const { server, services } = await openSignedUpApp();
   const update = vi.spyOn(server, 'updateProfile');

@@ -9,6 +9,7 @@ import type { SettingsStore } from '../settings/settings';
 import type { TripStore } from '../trips/types';
 import { openLastTold } from './lastTold';
 import { openRetrier } from './retrier';
+import { openStrayCalls } from './strayCalls';
 import { openSummaryQueue, type QueueEntry } from './summaryQueue';
 
 export interface SyncSources {
@@ -29,9 +30,10 @@ interface Parts extends SyncSources {
 /** Keeps the server told of the profile, the status and the summaries, in that order. */
 export async function openSync({ device, settings, trips, recorder, billing, api, identity, onSent }: Parts) {
   const { keyValue, clock } = device;
-  const queue = await openSummaryQueue({ device, trips, api, onSent });
-  const presence = await openPresence({ keyValue, settings, recorder, api });
-  const profile = await openLastTold<ProfilePatch>(keyValue, 'sync.profile', async (patch) => {
+  const strayCalls = await openStrayCalls(device);
+  const queue = await openSummaryQueue({ device, trips, api, strayCalls, onSent });
+  const presence = await openPresence({ keyValue, strayCalls, settings, recorder, api });
+  const profile = await openLastTold<ProfilePatch>({ keyValue, strayCalls }, 'sync.profile', async (patch) => {
     // Turning sharing off clears the server's status, so it is due again when sharing resumes.
     if (!patch.statusSharing) await presence.reset();
     await api.updateProfile(patch);
@@ -52,7 +54,7 @@ export async function openSync({ device, settings, trips, recorder, billing, api
     };
   }
 
-  const retrier = await openRetrier(device, 'sync.pausedUntil', async () => {
+  async function attempt() {
     if (!identity.get()) return;
     await queue.rebuild();
     try {
@@ -62,15 +64,17 @@ export async function openSync({ device, settings, trips, recorder, billing, api
       if (!isRefusal(error)) throw error;
     }
     await queue.drain();
-  });
+  }
+
+  const retrier = await openRetrier(device, 'sync.pausedUntil', () => strayCalls.during(attempt));
 
   const subscriptions = [
     ...[identity, settings, billing.entitlement, trips].map((source) => source.subscribe(() => void retrier.run())),
     recorder.onNews(async ({ type }) => {
       if (type !== 'started' && type !== 'finished' && type !== 'discarded') return;
       const sending = presence.reset().then(retrier.run, retrier.run);
-      // In the background the app runs only while this is awaited. On screen, Stop must not wait for a network.
-      if (!device.isForeground.get()) await sending;
+      // Off screen and with no trip, the app runs only while this is awaited. Otherwise it would hold up the recorder.
+      if (type !== 'started' && !device.isForeground.get()) await sending;
     }),
   ];
   void retrier.run();
@@ -78,7 +82,7 @@ export async function openSync({ device, settings, trips, recorder, billing, api
   return {
     queue: queue.entries as Observable<QueueEntry[]>,
     flush: retrier.run,
-    reset: () => Promise.all([queue.entries.reset(), profile.reset(), presence.reset()]),
+    reset: () => Promise.all([queue.entries.reset(), profile.reset(), presence.reset(), strayCalls.reset()]),
     stop() {
       retrier.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { aDriver, openSignedUpApp } from '../account/testing/socialApp';
 import { ApiError } from '../api/ApiError';
+import { STRAY_LIFE_MS } from './strayCalls';
 
 afterEach(() => vi.useRealTimers());
 
@@ -35,7 +36,7 @@ test('offline summaries wait in storage, and go out in order on reconnecting', a
 });
 
 test('a summary whose reply was lost is withdrawn if the trip is then deleted', async () => {
-  const { server, services, addTrip } = await openSignedUpApp();
+  const { phone, server, services, addTrip } = await openSignedUpApp();
   const { sendSummary } = server;
   server.sendSummary = (summary) => sendSummary(summary).then(() => Promise.reject(new ApiError('timeout')));
   const trip = await addTrip();
@@ -44,6 +45,8 @@ test('a summary whose reply was lost is withdrawn if the trip is then deleted', 
   await services.trips.remove(trip.id);
   await services.sync.flush();
   expect(server.memory.summaries.size).toBe(0);
+  await phone.advance(STRAY_LIFE_MS);
+  await services.sync.flush();
   expect(await services.trips.unsynced()).toEqual({ trips: [], removedIds: [] });
 });
 
@@ -156,7 +159,10 @@ test('a long backlog costs two writes of the queue and one refresh of the boards
   await services.sync.flush();
   await services.sync.flush();
   expect(server.memory.summaries.size).toBe(40);
-  expect(write).toHaveBeenCalledTimes(2);
+  const isQueue = ([key]: string[]) => key === 'sync.queue';
+  expect(write.mock.calls.filter(isQueue)).toHaveLength(2);
+  // Any other write is about the one call in flight, and does not grow with the backlog.
+  for (const [, text] of write.mock.calls.filter((call) => !isQueue(call))) expect(text.length).toBeLessThan(120);
   await vi.waitFor(() => expect(refresh).toHaveBeenCalledWith({ queryKey: ['server'] }));
   expect(refresh.mock.calls.filter(([filter]) => filter?.queryKey?.[0] === 'server')).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import type { Api } from '../api/types';
 import type { Device } from '../device.types';
 import { openStoredValue } from '../storage/storedValue';
 import type { TripStore } from '../trips/types';
+import type { StrayCalls } from './strayCalls';
 
 const entrySchema = z.object({
   tripId: z.string(),
@@ -32,11 +33,12 @@ interface Parts {
   device: Pick<Device, 'keyValue' | 'clock'>;
   trips: TripStore;
   api: Api;
+  strayCalls: StrayCalls;
   onSent: () => void;
 }
 
 /** The trip store says what is owed. The queue adds the order, and what was refused. */
-export async function openSummaryQueue({ device, trips, api, onSent }: Parts) {
+export async function openSummaryQueue({ device, trips, api, strayCalls, onSent }: Parts) {
   const entries = await openStoredValue<QueueEntry[]>(device.keyValue, 'sync.queue', z.array(entrySchema), []);
 
   async function rebuild() {
@@ -52,17 +54,20 @@ export async function openSummaryQueue({ device, trips, api, onSent }: Parts) {
     });
   }
 
+  const count = (trip: FinishedTrip) => strayCalls.send(trip.id, 'counted', () => api.sendSummary(summarise(trip)));
+  const withdraw = (tripId: string) => strayCalls.send(tripId, 'withdrawn', () => api.withdrawSummary(tripId));
+
+  /** What is not final stays owed in the trip store, so the next rebuild queues it again. */
   async function deliver({ tripId, intent }: QueueEntry) {
     if (intent === 'removed') {
-      await api.withdrawSummary(tripId);
-      return trips.forgetRemoved(tripId);
+      if ((await withdraw(tripId)).isFinal) await trips.forgetRemoved(tripId);
+      return;
     }
     const trip = await trips.get(tripId);
     // Changed while it waited: the next rebuild queues the new intent.
     if (!trip || intentOf(trip) !== intent) return;
-    if (trip.isPassenger) await api.withdrawSummary(tripId);
-    const rank = trip.isPassenger ? null : await api.sendSummary(summarise(trip));
-    await trips.markSynced(trip, device.clock.now(), rank);
+    const { reply: rank, isFinal } = await (trip.isPassenger ? withdraw(tripId) : count(trip));
+    if (isFinal) await trips.markSynced(trip, device.clock.now(), rank ?? null);
   }
 
   async function deliverAll(delivered: Set<QueueEntry>) {
