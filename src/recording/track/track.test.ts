@@ -10,6 +10,8 @@ const measure = (fixes: Fix[]) =>
 const legs = [cruise(50, 120), stop(200), cruise(90, 60), tunnel(90, 10), cruise(90, 60), stop(25)];
 const { fixes, distanceM } = buildDrive({ startAt: 0, legs, jitter: 3 });
 const astray = (fix: Fix): Fix => ({ ...fix, lat: fix.lat + 0.03 });
+const frozen = (given: Partial<Fix>) =>
+  fixes.map((fix, i) => (i > 60 && i < 90 ? { ...fixes[60]!, t: fix.t, ...given } : fix));
 
 it.each<[string, Fix[]]>([
   ['jitter', fixes],
@@ -18,6 +20,9 @@ it.each<[string, Fix[]]>([
   ['a stale first fix', fixes.map((fix, i) => (i === 0 ? astray(fix) : fix))],
   ['a stray last fix', fixes.map((fix) => (fix === fixes.at(-1) ? astray(fix) : fix))],
   ['twenty seconds somewhere else', fixes.map((fix, i) => (i >= 50 && i < 70 ? astray(fix) : fix))],
+  ['a jump on leaving a long stop', fixes.map((fix, i) => (i >= 323 && i < 343 ? astray(fix) : fix))],
+  ['a receiver that repeats its last fix through a tunnel', frozen({})],
+  ['one that repeats it with no speed', frozen({ speedMps: null })],
   ['twin fixes', fixes.flatMap((fix) => [fix, { ...fix, t: fix.t + 1, lat: fix.lat + 0.0003 }])],
   ['a fix every ten seconds', fixes.filter((_, i) => i % 10 === 0)],
   [

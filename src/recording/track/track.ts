@@ -25,6 +25,8 @@ export interface Track {
   /** Where the last stride ended, and where it began. */
   mark: Fix | null;
   markBefore: Fix | null;
+  /** The last fix with a new position. In a tunnel, some receivers repeat one and then jump to the exit. */
+  fresh: Fix | null;
   stridesM: number;
   driven: Driven | null;
 }
@@ -36,7 +38,14 @@ export interface TrackStep {
   carPaceMps: number | null;
 }
 
-export const NEW_TRACK: Track = { screening: NEW_SCREENING, mark: null, markBefore: null, stridesM: 0, driven: null };
+export const NEW_TRACK: Track = {
+  screening: NEW_SCREENING,
+  mark: null,
+  markBefore: null,
+  fresh: null,
+  stridesM: 0,
+  driven: null,
+};
 
 function strideFor({ accuracyM, speedMps }: Fix): number {
   const motion = speedMps === null ? 'unknown' : speedMps < DRIFT_MPS ? 'standing' : 'moving';
@@ -56,7 +65,8 @@ function isCarLike(markBefore: Fix | null, mark: Fix, fix: Fix, drivenTo: Fix): 
 
 /** A jump counts only for what the receiver's speeds say was driven meanwhile. */
 function drivenDuringJump(from: Fix, to: Fix): number {
-  return Math.min(from.speedMps ?? 0, to.speedMps ?? 0) * secondsBetween(from, to);
+  const speedMps = Math.min(from.speedMps ?? 0, to.speedMps ?? 0);
+  return Math.min(speedMps * secondsBetween(from, to), metresBetween(from, to));
 }
 
 /** A jam crawls onwards. Slow strides that end near where they began were a walk from the car and back, or drift. */
@@ -72,13 +82,14 @@ export function trackDistanceM({ stridesM, mark, screening: { last } }: Track): 
 
 export function extendTrack(track: Track, next: Fix): TrackStep {
   const { screening, believed, isJump } = screenFix(track.screening, next);
-  let { mark, markBefore, stridesM, driven } = track;
+  let { mark, markBefore, fresh, stridesM, driven } = track;
   let carPaceMps: number | null = null;
-  if (isJump && track.screening.last && believed[0]) {
-    stridesM = trackDistanceM(track) + drivenDuringJump(track.screening.last, believed[0]);
+  if (isJump && fresh && believed[0]) {
+    stridesM = trackDistanceM(track) + drivenDuringJump(fresh, believed[0]);
     mark = driven = null;
   }
   for (const fix of believed) {
+    if (fix.lat !== fresh?.lat || fix.lon !== fresh.lon) fresh = fix;
     driven ??= { to: fix, stridesM };
     if (mark && metresBetween(mark, fix) < strideFor(fix)) continue;
     if (mark && isCarLike(markBefore, mark, fix, driven.to)) {
@@ -88,5 +99,5 @@ export function extendTrack(track: Track, next: Fix): TrackStep {
     } else if (mark) stridesM += metresBetween(mark, fix);
     [markBefore, mark] = [mark, fix];
   }
-  return { track: { screening, mark, markBefore, stridesM, driven }, believed, carPaceMps };
+  return { track: { screening, mark, markBefore, fresh, stridesM, driven }, believed, carPaceMps };
 }
