@@ -54,6 +54,7 @@ it.each([
     `{"type":"fix","x":${'['.repeat(6000)}${']'.repeat(6000)}}`,
     'Line 1 is over 10000 characters',
   ],
+  ['NaN in the first event', '{"type":"fix","speedMps":NaN}', 'Line 1 is not a JSON event'],
   ['tags nested over 100 deep', `<gpx>${'<a>'.repeat(100_000)}`, 'Maximum nested tags'],
   ['an endless time', gpx(point(`<time>${'1:11'.repeat(100_000)}</time>`)), 'Track point 1 has the time'],
 ])('refuses %s in few words', (_, text, cause) => {

@@ -32,9 +32,8 @@ function readEventLines(text: string): LogEvent[] {
     }
     const value = parseLine(line.trim());
     if (typeof value !== 'object' || value === null || !('type' in value)) {
-      throw new DriveLogError(
-        events.length === 0 ? NOT_A_LOG : `${where} is not a JSON event. Expected valid JSON with a "type".`,
-      );
+      const isLog = events.length > 0 || (line.includes('"type"') && line.startsWith('{'));
+      throw new DriveLogError(isLog ? `${where} is not a JSON event. Expected valid JSON with a "type".` : NOT_A_LOG);
     }
     if (!('t' in value)) throw new DriveLogError(`${where} has no time. Each event needs "t", in epoch milliseconds.`);
     events.push(toLogEvent(value, where));
