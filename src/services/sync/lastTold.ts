@@ -17,14 +17,16 @@ export async function openLastTold<T>(
   const told = await openStoredValue(keyValue, key, z.string().nullable(), null);
   let resets = 0;
   return {
-    async tell(value: T) {
+    /** Resolves to false while a stray call may yet undo it. */
+    async tell(value: T): Promise<boolean> {
       const text = JSON.stringify(value);
-      if (told.get() === text) return;
+      if (told.get() === text) return true;
       const resetsBefore = resets;
       // If the reply is lost, the server may hold either value.
       await told.reset();
       const { isFinal } = await strayCalls.send(key, text, () => send(value));
       if (isFinal && resets === resetsBefore) await told.update(() => text);
+      return isFinal;
     },
     reset() {
       resets += 1;

@@ -58,8 +58,10 @@ export async function openSync({ device, settings, trips, recorder, billing, api
     if (!identity.get()) return;
     await queue.rebuild();
     try {
-      await profile.tell(currentProfile());
+      const isProfileFinal = await profile.tell(currentProfile());
       await presence.tell();
+      // A stray call that turns sharing off would take the status with it.
+      if (!isProfileFinal) await presence.reset();
     } catch (error) {
       if (!isRefusal(error)) throw error;
     }

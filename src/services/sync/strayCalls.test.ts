@@ -53,10 +53,15 @@ test('a withdrawal that outlives a killed app does not take back the undoing of 
   expect([...app.server.memory.summaries.keys()]).toEqual([trip.id]);
 });
 
-test('a late call does not turn status sharing back on', async () => {
+test.each([
+  [false, null],
+  [true, 'parked'],
+])('a late call does not change status sharing from %s, or the status from %s', async (wanted, status) => {
   const app = await openSignedUpApp();
+  await app.services.settings.change({ statusSharing: wanted });
+  await app.services.sync.flush();
   const arrive = delayNext(app, 'updateProfile');
-  for (const statusSharing of [true, false]) {
+  for (const statusSharing of [!wanted, wanted]) {
     await app.services.settings.change({ statusSharing });
     await vi.waitFor(() =>
       expect(app.server.updateProfile).toHaveBeenLastCalledWith(expect.objectContaining({ statusSharing })),
@@ -64,7 +69,17 @@ test('a late call does not turn status sharing back on', async () => {
   }
   await arrive();
   await outlastStrays(app);
-  expect(app.server.memory.profile.statusSharing).toBe(false);
+  expect(app.server.memory).toMatchObject({ status, profile: { statusSharing: wanted } });
+});
+
+test('a full disk does not keep a status from going out', async () => {
+  const { phone, server, services } = await openSignedUpApp();
+  await services.settings.change({ statusSharing: true });
+  await services.sync.flush();
+  vi.spyOn(phone.device.keyValue, 'setItem').mockRejectedValue(new Error('No space left'));
+  await services.recorder.command('start', 'manual');
+  await services.sync.flush();
+  expect(server.memory.status).toBe('driving');
 });
 
 test('a late "driving" is put right with no help from the driver, and then the calls stop', async () => {

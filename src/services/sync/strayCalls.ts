@@ -36,8 +36,8 @@ export async function openStrayCalls({ keyValue, clock, isOnline }: Pick<Device,
     async send<Reply>(subject: string, value: string, call: () => Promise<Reply>) {
       const sent = { subject, value, sentAt: clock.now() };
       const noteAnswer = () => forget((stray) => stray === sent);
-      // Stored first, since a kill also leaves a call unanswered.
-      if (isOnline.get()) await strays.update((all) => [...all, sent]);
+      // Stored first, since a kill also leaves a call unanswered. A full disk must not stop the call.
+      if (isOnline.get()) await strays.update((all) => [...all, sent]).catch(() => undefined);
       const reply = await call().catch(async (error: unknown) => {
         if (!failedWith(error, 'offline', 'timeout', 'unavailable')) await noteAnswer();
         throw error;
