@@ -34,6 +34,14 @@ describe('a real manoeuvre', () => {
   test('is still found when a fix in it has no speed', () => {
     expect(kindsIn(trackOf(amid([25, 20, null, 10]), amid([25, 20, 15, 10])))).toEqual(['harshBrake']);
   });
+
+  test.each([
+    [[9, 4.5, null], ['harshBrake']],
+    [[8, 6, null], ['harshBrake']],
+    [[9, 6, 3, null], []],
+  ])('ending at a standstill that has no speed, %j is %j', (speeds, kinds) => {
+    expect(kindsIn(trackOf(amid(speeds)))).toEqual(kinds);
+  });
 });
 
 describe('receiver noise', () => {
@@ -48,6 +56,14 @@ describe('receiver noise', () => {
   ])('%s costs nothing', (_, speeds) => {
     const reported = amid(speeds);
     expect(assessTrack(trackOf(reported, held(speeds[0], reported.length)))).toMatchObject({ score: 100, events: [] });
+  });
+
+  test.each([
+    ['its last fix with a speed', 20],
+    ['the fix after that', 21],
+  ])('a receiver that freezes at %s, as the car slows for a garage, costs nothing', (_, last) => {
+    const points = trackOf(amid([10, 8, null]), amid([10, 8, 7]));
+    expect(kindsIn(points.map((point, i) => (i > last ? { ...point, lat: points[last].lat } : point)))).toEqual([]);
   });
 
   test('a lone jump in ragged readings costs nothing', () => {

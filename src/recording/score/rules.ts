@@ -28,6 +28,8 @@ export const NOISE_RULES = {
   maxSpeedingStepS: 6.5,
   /** A reported standstill is false when the positions around it move faster than this. */
   falseZeroMps: 4,
+  /** A fix with no speed is a stop when it is reached at under this share of the last speed, and left this slowly. */
+  unreportedStop: { rolledShare: 0.75, standingMps: 1 },
   /** Beyond what a road car's tyres allow. */
   impossibleMps2: { harshBrake: 11, harshAccel: 8 },
   /** A step this steep belongs to the manoeuvre beside it. */

@@ -49,6 +49,24 @@ function isFalseZero(point: TrackPoint, before: TrackPoint | undefined, after: T
 }
 
 /**
+ * On Android a standstill looks like no speed at all, so the positions tell it: the car rolls a little way and stays.
+ * A receiver that freezes instead does so on the spot, or after a whole step at speed.
+ */
+function isUnreportedStop(point: TrackPoint, before: TrackPoint | undefined, after: TrackPoint | undefined): boolean {
+  if (hasSpeed(point) || !before || !hasSpeed(before) || !after) return false;
+  const { rolledShare, standingMps } = NOISE_RULES.unreportedStop;
+  const rolledMps = paceBetween(before, point);
+  return rolledMps > 0 && rolledMps < before.speedMps * rolledShare && paceBetween(point, after) < standingMps;
+}
+
+function readingsIn(part: TrackPoint[]): Reading[] {
+  return part
+    .map((point, i) => (isUnreportedStop(point, part[i - 1], part[i + 1]) ? { ...point, speedMps: 0 } : point))
+    .filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1]))
+    .filter(hasSpeed);
+}
+
+/**
  * A receiver with no new speed repeats the last, and then leaps by all that it missed. A speed that stays exactly
  * the same for a few seconds before a leap was therefore measured only once.
  */
@@ -70,8 +88,7 @@ function withoutStaleSpeeds(readings: Reading[]): Reading[] {
 export function measuredSteps(points: readonly TrackPoint[]): Step[] {
   const steps: Step[] = [];
   for (const part of measuredParts(points)) {
-    const reported = part.filter((point, i) => !isFalseZero(point, part[i - 1], part[i + 1])).filter(hasSpeed);
-    const readings = withoutStaleSpeeds(reported);
+    const readings = withoutStaleSpeeds(readingsIn(part));
     readings.forEach((to, i) => {
       const from = readings[i - 1];
       if (from && secondsBetween(from, to) <= NOISE_RULES.maxSpeedingStepS) steps.push(stepBetween(from, to));
