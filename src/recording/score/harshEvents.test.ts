@@ -66,6 +66,12 @@ describe('receiver noise', () => {
     expect(kindsIn(points.map((point, i) => (i > last ? { ...point, lat: points[last].lat } : point)))).toEqual([]);
   });
 
+  test('a missing speed and then a gap, as the car slows to a crawl, cost nothing', () => {
+    const points = trackOf(amid([9, 7.3, 5, null, 0.5, 0.2, 0.5, 1.8]), amid([9, 7.3, 5, 2, 0.5, 0.2, 0.5, 1.8]));
+    const missing = points.findIndex(({ speedMps }) => speedMps === null);
+    expect(kindsIn(points.toSpliced(missing + 1, 3))).toEqual([]);
+  });
+
   test('a lone jump in ragged readings costs nothing', () => {
     expect(kindsIn(trackOf(amid([4, 5, 4.2, 5.1, 8.9, 9.6, 8.7, 9.5, 8.6])))).toEqual([]);
   });

@@ -56,7 +56,8 @@ function isUnreportedStop(point: TrackPoint, before: TrackPoint | undefined, aft
   if (hasSpeed(point) || !before || !hasSpeed(before) || !after) return false;
   const { rolledShare, standingMps } = NOISE_RULES.unreportedStop;
   const rolledMps = paceBetween(before, point);
-  return rolledMps > 0 && rolledMps < before.speedMps * rolledShare && paceBetween(point, after) < standingMps;
+  const onwardMps = Math.max(paceBetween(point, after), after.speedMps ?? 0);
+  return rolledMps > 0 && rolledMps < before.speedMps * rolledShare && onwardMps < standingMps;
 }
 
 function readingsIn(part: TrackPoint[]): Reading[] {
