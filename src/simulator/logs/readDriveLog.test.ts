@@ -55,6 +55,8 @@ it.each([
     'Line 1 is over 10000 characters',
   ],
   ['NaN in the first event', '{"type":"fix","speedMps":NaN}', 'Line 1 is not a JSON event'],
+  ['the same after a byte order mark', '\uFEFF{"type":"fix","speedMps":NaN}', 'Line 1 is not a JSON event'],
+  ['the same when indented', '  {"type":"fix","speedMps":NaN}', 'Line 1 is not a JSON event'],
   ['tags nested over 100 deep', `<gpx>${'<a>'.repeat(100_000)}`, 'Maximum nested tags'],
   ['an endless time', gpx(point(`<time>${'1:11'.repeat(100_000)}</time>`)), 'Track point 1 has the time'],
 ])('refuses %s in few words', (_, text, cause) => {

@@ -32,7 +32,7 @@ function readEventLines(text: string): LogEvent[] {
     }
     const value = parseLine(line.trim());
     if (typeof value !== 'object' || value === null || !('type' in value)) {
-      const isLog = events.length > 0 || (line.includes('"type"') && line.startsWith('{'));
+      const isLog = events.length > 0 || (line.includes('"type"') && line.trimStart().startsWith('{'));
       throw new DriveLogError(isLog ? `${where} is not a JSON event. Expected valid JSON with a "type".` : NOT_A_LOG);
     }
     if (!('t' in value)) throw new DriveLogError(`${where} has no time. Each event needs "t", in epoch milliseconds.`);
