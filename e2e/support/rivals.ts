@@ -32,8 +32,13 @@ export async function addRivals(request: APIRequestContext, handles: string[], d
   return rivals;
 }
 
+export async function inviteCodeFrom(request: APIRequestContext, headers: Caller): Promise<string> {
+  const { code } = await (await request.post('/invites', { headers })).json();
+  return code;
+}
+
 export async function addFriend(request: APIRequestContext, mine: Caller, theirs: Caller, status: string) {
-  const { code } = await (await request.post('/invites', { headers: theirs })).json();
+  const code = await inviteCodeFrom(request, theirs);
   await expect(await request.post(`/invites/${code}/redeem`, { headers: mine })).toBeOK();
   await expect(await request.post('/presence', { headers: theirs, data: { status } })).toBeOK();
 }

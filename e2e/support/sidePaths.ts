@@ -1,7 +1,7 @@
 import { dictionaries } from '../../src/i18n';
 import { onboard, openApp, openTab, uniqueHandle } from './driver';
 import { chooseSetting, playDrive } from './phone';
-import { signUp } from './rivals';
+import { inviteCodeFrom, signUp } from './rivals';
 import { createTourGuide, type TourPlan } from './tourGuide';
 
 const LANGUAGE_NAMES = { en: 'English', ja: '日本語' };
@@ -50,7 +50,7 @@ export async function tourSidePaths(plan: TourPlan) {
 
   async function seeLinks() {
     const { headers } = await signUp(page.request, uniqueHandle());
-    const { code } = await (await page.request.post('/invites', { headers })).json();
+    const code = await inviteCodeFrom(page.request, headers);
     await page.route('**/i/*', async (route) =>
       route.fulfill({ response: await route.fetch({ headers: { 'accept-language': language } }) }),
     );
